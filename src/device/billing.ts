@@ -1,0 +1,13 @@
+export type StoreEntitlement = "owned" | "notOwned" | "pending";
+export type PurchaseOutcome = "purchased" | "alreadyOwned" | "pending" | "cancelled" | "refused";
+
+/** The app store's view of the basic edition. Every call rejects when the store is unreachable. */
+export interface BillingService {
+  getEntitlement(): Promise<StoreEntitlement>;
+  /** Returns the price, formatted by the store for the user's storefront. */
+  getPrice(): Promise<string>;
+  purchaseBasic(): Promise<PurchaseOutcome>;
+  restore(): Promise<StoreEntitlement>;
+  /** Calls `listener` when a purchase completes or is revoked outside a call. Returns the unsubscribe function. */
+  subscribe(listener: () => void): () => void;
+}

@@ -1,0 +1,33 @@
+import { insertJob } from "@/db/jobs";
+import { UserError } from "@/domain/errors";
+import type { Job } from "@/domain/job";
+import { createId } from "../create-id";
+import type { ServiceContext } from "../service-context";
+
+export type NewJob = Pick<Job, "title" | "kind"> & Partial<Pick<Job, "customerId" | "siteAddress">>;
+
+export async function createJob(context: ServiceContext, fields: NewJob): Promise<Job> {
+  const title = fields.title.trim();
+  if (title === "") {
+    throw new UserError("jobs:errors.titleRequired");
+  }
+  const now = new Date().toISOString();
+  const job: Job = {
+    id: createId(context.device),
+    kind: fields.kind,
+    title,
+    customerId: fields.customerId ?? null,
+    siteAddress: fields.siteAddress ?? null,
+    lat: null,
+    lng: null,
+    startAt: null,
+    endAt: null,
+    status: fields.customerId || fields.siteAddress ? "in_progress" : "draft",
+    revision: 0,
+    nextDefectNumber: 1,
+    createdAt: now,
+    updatedAt: now,
+  };
+  await context.database.runTransaction((transaction) => insertJob(transaction, job));
+  return job;
+}

@@ -1,0 +1,75 @@
+import type { Database } from "@/db/database";
+import { isValidDatabaseKey, openDatabase } from "@/db/open-database";
+import type { HeadlessDeviceServices } from "@/device/device-services";
+import type { FileStore } from "@/device/file-store";
+import type { ServiceContext } from "../service-context";
+
+export const FILE_DIRECTORIES = ["photos", "captures", "logos", "signatures", "reports", "covers"] as const;
+export type FileDirectory = (typeof FILE_DIRECTORIES)[number];
+
+const MARKER_FILE_NAME = "committed";
+const KEY_BYTE_LENGTH = 32;
+
+function getDirectoryUri(files: FileStore, index: number): string {
+  return `${files.documentDirectory}/data-${index}`;
+}
+
+/** Returns the `<n>` of every `data-<n>` directory, highest first. */
+async function listDirectoryIndexes(files: FileStore): Promise<number[]> {
+  const names = await files.listDirectory(files.documentDirectory);
+  return names
+    .filter((name) => /^data-\d+$/.test(name))
+    .map((name) => Number(name.slice("data-".length)))
+    .sort((left, right) => right - left);
+}
+
+/** Returns the URI of the highest directory that has a marker file, or null before the first commit. */
+export async function findCurrentDataDirectory(files: FileStore): Promise<string | null> {
+  for (const index of await listDirectoryIndexes(files)) {
+    const uri = getDirectoryUri(files, index);
+    if ((await files.getFileSize(`${uri}/${MARKER_FILE_NAME}`)) !== null) {
+      return uri;
+    }
+  }
+  return null;
+}
+
+async function getOrCreateKey(device: HeadlessDeviceServices): Promise<string> {
+  const storedKey = await device.keyStore.getKey();
+  if (storedKey !== null && isValidDatabaseKey(storedKey)) {
+    return storedKey;
+  }
+  const bytes = device.crypto.getRandomBytes(KEY_BYTE_LENGTH);
+  const key = Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+  await device.keyStore.setKey(key);
+  return key;
+}
+
+/** Creates the next data directory with an empty database. It is ignored until `commitDataDirectory`. */
+export async function createDataDirectory(device: HeadlessDeviceServices): Promise<ServiceContext> {
+  const key = await getOrCreateKey(device);
+  const [highestIndex = 0] = await listDirectoryIndexes(device.files);
+  const dataDirectory = getDirectoryUri(device.files, highestIndex + 1);
+  for (const name of FILE_DIRECTORIES) {
+    await device.files.createDirectory(`${dataDirectory}/${name}`);
+  }
+  const database: Database = await openDatabase(device.sqlite, dataDirectory, key);
+  return { device, database, dataDirectory };
+}
+
+/** Makes the directory of `context` the current one, atomically. */
+export async function commitDataDirectory({ device, dataDirectory }: ServiceContext): Promise<void> {
+  const markerUri = `${dataDirectory}/${MARKER_FILE_NAME}`;
+  await device.files.writeBytes(markerUri, new Uint8Array());
+  await device.files.syncFile(markerUri);
+}
+
+/** Deletes superseded and abandoned data directories. Call it only after the database of `context` has opened. */
+export async function deleteOtherDataDirectories({ device, dataDirectory }: ServiceContext): Promise<void> {
+  for (const index of await listDirectoryIndexes(device.files)) {
+    const uri = getDirectoryUri(device.files, index);
+    if (uri !== dataDirectory) {
+      await device.files.deleteDirectory(uri);
+    }
+  }
+}
