@@ -1,0 +1,1 @@
+export { RootErrorBoundary as ErrorBoundary, RootStack as default } from "@/components/app/root-stack";

@@ -1,0 +1,10 @@
+// Metro turns an imported asset into its module id.
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.jpg" {
+  const assetId: number;
+  export default assetId;
+}

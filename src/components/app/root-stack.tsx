@@ -1,0 +1,24 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from "expo-router";
+import type { ReactElement } from "react";
+import { useUniwind } from "uniwind";
+import { useEntitlementSync } from "@/hooks/use-entitlement-sync";
+import { ErrorState } from "../ui/empty-state";
+import { Screen } from "../ui/screen";
+
+export function RootStack(): ReactElement {
+  const { theme } = useUniwind();
+  useEntitlementSync();
+  return (
+    <ThemeProvider value={theme === "dark" ? DarkTheme : DefaultTheme}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}
+
+export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <Screen>
+      <ErrorState error={error} onRetry={() => void retry()} />
+    </Screen>
+  );
+}

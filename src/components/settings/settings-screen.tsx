@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "../ui/screen";
+import { LargeTitleHeader } from "../ui/screen-header";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <LargeTitleHeader title={t("tabs.settings")} />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { extendTailwindMerge } from "tailwind-merge";
+
+/** Joins class names; a later class overrides an earlier one that sets the same property. */
+export const cn = extendTailwindMerge({ extend: { theme: { radius: ["card", "sheet"] } } });
