@@ -2,6 +2,7 @@ import "./preview.css";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import canvasKitUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { registerRootComponent } from "expo";
+import type * as PreviewApp from "./preview-app";
 import { storeSettings } from "./preview-settings";
 import { PreviewShell } from "./preview-shell";
 
@@ -26,9 +27,9 @@ async function startPreview(): Promise<void> {
     history.replaceState(null, "", "/");
     registerRootComponent(() => <PreviewShell initialUrl={url.href} />);
   } else if (await acquireDatabaseLock()) {
-    // Skia's modules read CanvasKit when they are imported.
+    // Skia's modules read CanvasKit when they load. With import(), the app would be a second bundle with stale CSS.
     await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
-    const { startPreviewApp } = await import("./preview-app");
+    const { startPreviewApp }: typeof PreviewApp = require("./preview-app");
     await startPreviewApp(url);
   } else {
     registerRootComponent(() => (

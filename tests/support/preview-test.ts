@@ -4,8 +4,6 @@ import { i18n } from "@/i18n/i18n";
 
 /** Printed by browser-only dependencies, about code that is not the app's. */
 const IGNORED_MESSAGES = [/GL Driver Message|software WebGL/];
-/** The status bar and home indicator of a 390x844 iPhone, and the status bar of a 320x568 one. */
-const SAFE_AREA_INSETS = { 390: { top: 47, bottom: 34 }, 320: { top: 20, bottom: 0 } };
 
 function createPreview(page, t, screenshotDirectory) {
   const getControl = (name, role = "button") =>
@@ -61,7 +59,7 @@ function createPreview(page, t, screenshotDirectory) {
 
 /** Each test gets a fresh install, and fails on console errors, warnings and requests that leave localhost. */
 export const test = baseTest.extend({
-  async preview({ page, locale, viewport }, runTest, testInfo) {
+  async preview({ page, locale }, runTest, testInfo) {
     const problems = [];
     page.on("pageerror", (error) => problems.push(String(error.stack)));
     page.on("console", (message) => {
@@ -81,8 +79,6 @@ export const test = baseTest.extend({
     );
     // Disconnects Fast Refresh, so that an edit does not reload the app in the middle of a test.
     await page.routeWebSocket(/\/(hot|message)/, () => undefined);
-    const session = await page.context().newCDPSession(page);
-    await session.send("Emulation.setSafeAreaInsetsOverride", { insets: SAFE_AREA_INSETS[viewport.width] ?? {} });
 
     const screenshotDirectory = `screenshots/${testInfo.project.name.replace("screenshots-", "")}`;
     await runTest(createPreview(page, i18n.getFixedT(locale.slice(0, 2)), screenshotDirectory));
