@@ -20,3 +20,10 @@ export const markupShapeSchema = z.discriminatedUnion("type", [
 ]);
 
 export type MarkupShape = z.infer<typeof markupShapeSchema>;
+export type TextShape = Extract<MarkupShape, { type: "text" }>;
+export type MarkupTool = MarkupShape["type"];
+export type DrawingTool = Exclude<MarkupTool, "text">;
+
+export const MARKUP_TOOLS = ["arrow", "rectangle", "circle", "freehand", "text"] as const satisfies MarkupTool[];
+
+export const MAX_MARKUP_TEXT_LENGTH = 200;
