@@ -6,8 +6,10 @@ export interface BillingService {
   getEntitlement(): Promise<StoreEntitlement>;
   /** Returns the price, formatted by the store for the user's storefront. */
   getPrice(): Promise<string>;
+  /** Shows the store's payment sheet, so it can take any time. */
   purchaseBasic(): Promise<PurchaseOutcome>;
-  restore(): Promise<StoreEntitlement>;
+  /** Can show the store's sign-in dialog, so it can take any time and be cancelled. */
+  restore(): Promise<StoreEntitlement | "cancelled">;
   /** Calls `listener` when a purchase completes or is revoked outside a call. Returns the unsubscribe function. */
   subscribe(listener: () => void): () => void;
 }

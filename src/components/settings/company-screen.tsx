@@ -1,0 +1,128 @@
+import { usePreventRemove } from "expo-router";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { CompanyFields } from "@/domain/company-profile";
+import type { Company } from "@/domain/settings";
+import { navigateBack } from "@/hooks/navigation";
+import { useCompany } from "@/hooks/use-company";
+import { useCompanyForm } from "@/hooks/use-company-form";
+import { showToast } from "@/store/toast-store";
+import { Button } from "../ui/button";
+import { Card, RowGroup } from "../ui/card";
+import { ConfirmSheet } from "../ui/confirm-sheet";
+import { QueryScreen } from "../ui/query-screen";
+import { BottomBar, Screen, ScreenScrollView } from "../ui/screen";
+import { ScreenHeader } from "../ui/screen-header";
+import { SectionHeader } from "../ui/section-header";
+import { Text } from "../ui/text";
+import type { TextInputHandle } from "../ui/text-field";
+import { CompanyField } from "./company-field";
+import { CompanyImageField } from "./company-image-field";
+import { SignatureSheet } from "./signature-sheet";
+
+type FieldName = keyof CompanyFields;
+
+function CompanyEditor({ company }: { company: Company }): ReactElement {
+  const { t } = useTranslation(["settings", "common"]);
+  const inputs = useRef<Partial<Record<FieldName, TextInputHandle | null>>>({});
+  const [isSigning, setIsSigning] = useState(false);
+  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const form = useCompanyForm(company, () => {
+    showToast({ message: t("company.saved") });
+    setIsLeaving(true);
+  });
+
+  usePreventRemove(form.isDirty && !isLeaving, () => setIsDiscardOpen(true));
+  // Leaves in an effect, after the render that has lifted the prevention.
+  useEffect(() => {
+    if (isLeaving) {
+      navigateBack();
+    }
+  }, [isLeaving]);
+
+  function focusField(name: FieldName | null): void {
+    if (name) {
+      inputs.current[name]?.focus();
+    }
+  }
+
+  function renderField(name: FieldName, nextName?: FieldName): ReactElement {
+    return (
+      <CompanyField
+        form={form}
+        name={name}
+        ref={(input) => void (inputs.current[name] = input)}
+        onNext={nextName && (() => focusField(nextName))}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("company.title")} />
+      <ScreenScrollView bottomInset={16}>
+        <Card>
+          <CompanyImageField
+            fileUri={form.logoUri}
+            icon="image"
+            labels={{
+              image: t("company.logo"),
+              add: t("company.addLogo"),
+              change: t("company.changeLogo"),
+              remove: t("company.removeLogo"),
+            }}
+            onChoose={form.pickLogo}
+            onRemove={form.removeLogo}
+          />
+        </Card>
+        <RowGroup>
+          {renderField("name", "address")}
+          {renderField("address")}
+          {renderField("taxId", "phone")}
+          {renderField("phone", "email")}
+          {renderField("email", "contractorName")}
+        </RowGroup>
+        <Text variant="caption" tone="muted" className="-mt-1 px-1">
+          {t("company.hint")}
+        </Text>
+        <SectionHeader title={t("company.contractor")} />
+        <RowGroup>
+          {renderField("contractorName")}
+          <CompanyImageField
+            fileUri={form.signatureUri}
+            icon="create"
+            labels={{
+              image: t("company.signature"),
+              add: t("company.addSignature"),
+              change: t("company.changeSignature"),
+              remove: t("company.removeSignature"),
+            }}
+            onChoose={() => setIsSigning(true)}
+            onRemove={form.removeSignature}
+          />
+        </RowGroup>
+        <Text variant="caption" tone="muted" className="-mt-1 px-1">
+          {t("company.contractorHint")}
+        </Text>
+      </ScreenScrollView>
+      <BottomBar>
+        <Button label={t("common:actions.save")} isLoading={form.isBusy} onPress={() => focusField(form.submit())} />
+      </BottomBar>
+      <SignatureSheet isOpen={isSigning} onConfirm={form.setSignature} onClose={() => setIsSigning(false)} />
+      <ConfirmSheet
+        isOpen={isDiscardOpen}
+        title={t("common:discardChanges.title")}
+        message={t("common:discardChanges.message")}
+        confirmLabel={t("common:discardChanges.confirm")}
+        onConfirm={() => setIsLeaving(true)}
+        onClose={() => setIsDiscardOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+export function CompanyScreen(): ReactElement {
+  const companyQuery = useCompany();
+  return <QueryScreen query={companyQuery}>{(company) => <CompanyEditor company={company} />}</QueryScreen>;
+}
