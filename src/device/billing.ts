@@ -1,7 +1,7 @@
 export type StoreEntitlement = "owned" | "notOwned" | "pending";
 export type PurchaseOutcome = "purchased" | "alreadyOwned" | "pending" | "cancelled" | "refused";
 
-/** The app store's view of the basic edition. Every call rejects when the store is unreachable. */
+/** The app store's view of the basic edition. Every call rejects when the store gives no dependable answer. */
 export interface BillingService {
   getEntitlement(): Promise<StoreEntitlement>;
   /** Returns the price, formatted by the store for the user's storefront. */
