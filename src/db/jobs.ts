@@ -41,3 +41,37 @@ export async function recordJobEvent(transaction: Transaction, jobId: string, ev
     updatedAt: new Date().toISOString(),
   });
 }
+
+export interface JobContentCounts {
+  photoCount: number;
+  defectCount: number;
+  reportCount: number;
+  pendingReportCount: number;
+}
+
+export async function countJobContent(reader: SqlReader, jobId: string): Promise<JobContentCounts | null> {
+  return reader.getFirst<JobContentCounts>(
+    `SELECT (SELECT count(*) FROM photos WHERE jobId = jobs.id)
+              + (SELECT count(*) FROM pending_photos WHERE jobId = jobs.id) AS photoCount,
+            (SELECT count(*) FROM defects WHERE jobId = jobs.id) AS defectCount,
+            (SELECT count(*) FROM reports WHERE jobId = jobs.id) AS reportCount,
+            (SELECT count(*) FROM pending_reports WHERE jobId = jobs.id) AS pendingReportCount
+     FROM jobs WHERE id = ?`,
+    [jobId],
+  );
+}
+
+/** Returns the stored files that belong to the job alone. Archived reports outlive it and are not included. */
+export async function listJobFilePaths(reader: SqlReader, jobId: string): Promise<string[]> {
+  const rows = await reader.getAll<{ path: string }>(
+    `SELECT filePath AS path FROM photos WHERE jobId = ?
+     UNION SELECT filePath FROM pending_photos WHERE jobId = ?
+     UNION SELECT signaturePngPath FROM pending_reports WHERE jobId = ?`,
+    [jobId, jobId, jobId],
+  );
+  return rows.map((row) => row.path);
+}
+
+export async function deleteJobRow(transaction: Transaction, jobId: string): Promise<void> {
+  await transaction.run("DELETE FROM jobs WHERE id = ?", [jobId]);
+}

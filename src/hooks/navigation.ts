@@ -8,3 +8,7 @@ export function navigateBack(): void {
     router.replace("/");
   }
 }
+
+export function navigateToJob(jobId: string): void {
+  router.navigate({ pathname: "/job/[jobId]", params: { jobId } });
+}

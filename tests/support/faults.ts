@@ -100,10 +100,10 @@ export async function expectConsistentStorage({ database, device, dataDirectory 
 
 /**
  * Runs `act` once for every file or database write that it makes, with a fault at that write, and once without a fault.
- * After each run it restarts the app, checks the storage, and calls `verify(context, { status, result, arranged })`,
- * where `status` is "resolved", "rejected" or "killed" and `arranged` is the result of `arrange(context)`.
+ * After each run it restarts the app, awaits the optional `recover(context)`, checks the storage, and calls
+ * `verify(context, { status, result, arranged })`, where `status` is "resolved", "rejected" or "killed" and `arranged` is the result of `arrange(context)`.
  */
-export async function runWithEveryFault(mode, { arrange, act, verify }) {
+export async function runWithEveryFault(mode, { arrange, act, recover, verify }) {
   for (let faultIndex = 0, hasFaulted = true; hasFaulted; faultIndex += 1) {
     const context = await createTestContext();
     const arranged = await arrange(context);
@@ -125,6 +125,7 @@ export async function runWithEveryFault(mode, { arrange, act, verify }) {
     }
 
     const restartedContext = await restartContext(context);
+    await recover?.(restartedContext);
     await expectConsistentStorage(restartedContext);
     await verify(restartedContext, { ...outcome, arranged });
     await context.device.dispose();

@@ -6,13 +6,13 @@ import type { ServiceContext } from "../service-context";
 
 export type NewJob = Pick<Job, "title" | "kind"> & Partial<Pick<Job, "customerId" | "siteAddress">>;
 
-export async function createJob(context: ServiceContext, fields: NewJob): Promise<Job> {
+export function buildJob(context: ServiceContext, fields: NewJob): Job {
   const title = fields.title.trim();
   if (title === "") {
     throw new UserError("jobs:errors.titleRequired");
   }
   const now = new Date().toISOString();
-  const job: Job = {
+  return {
     id: createId(context.device),
     kind: fields.kind,
     title,
@@ -28,6 +28,10 @@ export async function createJob(context: ServiceContext, fields: NewJob): Promis
     createdAt: now,
     updatedAt: now,
   };
+}
+
+export async function createJob(context: ServiceContext, fields: NewJob): Promise<Job> {
+  const job = buildJob(context, fields);
   await context.database.runTransaction((transaction) => insertJob(transaction, job));
   return job;
 }

@@ -1,5 +1,6 @@
 import { cancelFileDeletions, listDeletablePaths, scheduleFileDeletions } from "@/db/pending-file-deletions";
 import { createId } from "../create-id";
+import { deletePhotoCopies } from "../photos/photo-copies-directory";
 import type { ServiceContext } from "../service-context";
 import type { FileDirectory } from "./data-directory";
 
@@ -17,6 +18,7 @@ export async function deleteScheduledFiles(context: ServiceContext, paths: strin
     const deletedPaths = paths.filter((path) => deletablePaths.has(path));
     for (const path of deletedPaths) {
       await context.device.files.deleteFile(getStoredFileUri(context, path));
+      await deletePhotoCopies(context.device.files, path);
     }
     await context.database.runTransaction((transaction) => cancelFileDeletions(transaction, deletedPaths), {
       isSilent: true,
