@@ -1,7 +1,6 @@
 // CommonJS, because the preview's Metro configuration loads it without a TypeScript transform.
 const { existsSync } = require("node:fs");
 const path = require("node:path");
-const { chromium } = require("playwright-core");
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 /** Android's WebView drops a larger document. */
@@ -22,6 +21,8 @@ function findChromiumPath() {
 
 /** @returns {Promise<import("playwright-core").Page>} */
 async function launchPrintPage() {
+  // Loaded here because it needs WebAssembly, which the `node --jitless` benchmarks do not have.
+  const { chromium } = require("playwright-core");
   const browser = await chromium.launch({ executablePath: findChromiumPath(), args: ["--font-render-hinting=none"] });
   return browser.newPage({ javaScriptEnabled: false, offline: true });
 }

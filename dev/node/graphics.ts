@@ -15,6 +15,10 @@ export const nodeFontLoader: FontLoader = {
 
 /** Loads React Native Skia's headless build, which draws with CanvasKit. */
 export async function loadNodeSkia(): Promise<SkiaApi> {
+  // `node --jitless` has no WebAssembly. The benchmarks that run there do not draw.
+  if (typeof WebAssembly === "undefined") {
+    return {} as SkiaApi;
+  }
   await LoadSkiaWeb();
   return getSkiaExports().Skia as unknown as SkiaApi;
 }
