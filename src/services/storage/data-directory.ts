@@ -1,11 +1,11 @@
-import type { Database } from "@/db/database";
 import { isValidDatabaseKey, openDatabase } from "@/db/open-database";
 import type { HeadlessDeviceServices } from "@/device/device-services";
 import type { FileStore } from "@/device/file-store";
+import { FILE_DIRECTORIES } from "@/domain/stored-path";
+import { deleteAllPhotoCopies } from "../photos/photo-copies-directory";
 import type { ServiceContext } from "../service-context";
 
-export const FILE_DIRECTORIES = ["photos", "captures", "logos", "signatures", "reports", "covers"] as const;
-export type FileDirectory = (typeof FILE_DIRECTORIES)[number];
+export { FILE_DIRECTORIES, type FileDirectory } from "@/domain/stored-path";
 
 const MARKER_FILE_NAME = "committed";
 const KEY_BYTE_LENGTH = 32;
@@ -50,11 +50,26 @@ export async function createDataDirectory(device: HeadlessDeviceServices): Promi
   const key = await getOrCreateKey(device);
   const [highestIndex = 0] = await listDirectoryIndexes(device.files);
   const dataDirectory = getDirectoryUri(device.files, highestIndex + 1);
-  for (const name of FILE_DIRECTORIES) {
-    await device.files.createDirectory(`${dataDirectory}/${name}`);
+  try {
+    for (const name of FILE_DIRECTORIES) {
+      await device.files.createDirectory(`${dataDirectory}/${name}`);
+    }
+    return { device, database: await openDatabase(device.sqlite, dataDirectory, key), dataDirectory };
+  } catch (error) {
+    await device.files.deleteDirectory(dataDirectory).catch(() => undefined);
+    throw error;
   }
-  const database: Database = await openDatabase(device.sqlite, dataDirectory, key);
-  return { device, database, dataDirectory };
+}
+
+/** Closes and deletes a directory that was not committed. Never rejects: the next start-up deletes what is left. */
+export async function discardDataDirectory({ device, database, dataDirectory }: ServiceContext): Promise<void> {
+  try {
+    // A commit that failed at its sync has written the marker, which must not outlive any other file.
+    await device.files.deleteFile(`${dataDirectory}/${MARKER_FILE_NAME}`).finally(() => database.close());
+    await device.files.deleteDirectory(dataDirectory);
+  } catch {
+    // The caller reports the outcome of the operation that staged the directory.
+  }
 }
 
 /** Makes the directory of `context` the current one, atomically. */
@@ -69,6 +84,7 @@ export async function deleteOtherDataDirectories({ device, dataDirectory }: Serv
   for (const index of await listDirectoryIndexes(device.files)) {
     const uri = getDirectoryUri(device.files, index);
     if (uri !== dataDirectory) {
+      await deleteAllPhotoCopies(device.files);
       await device.files.deleteDirectory(uri);
     }
   }

@@ -1,0 +1,1 @@
+export { CreateBackupScreen as default } from "@/components/backup/create-screen";
