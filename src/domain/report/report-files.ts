@@ -18,6 +18,11 @@ export function listSectionPhotos(sections: ContentSection[]): ContentPhoto[] {
   });
 }
 
+/** A photo that is printed twice counts once. */
+export function countPhotos(sections: ContentSection[]): number {
+  return new Set(listSectionPhotos(sections).map((photo) => photo.photoNumber)).size;
+}
+
 /** Returns each stored file that `content` names, once: photos, the logo and both signatures. */
 export function listReportFilePaths(content: ReportContent): string[] {
   const paths = [
