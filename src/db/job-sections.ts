@@ -57,3 +57,14 @@ export async function replaceJobSections(
     await insertRows(transaction, table, rows);
   }
 }
+
+/** The ids that a defect may name: stored photos, queued photos and the shot of an open camera. */
+export async function getLinkablePhotoIds(reader: SqlReader, jobId: string): Promise<Set<string>> {
+  const rows = await reader.getAll<{ id: string }>(
+    `SELECT id FROM photos WHERE jobId = ?
+     UNION ALL SELECT id FROM pending_photos WHERE jobId = ?
+     UNION ALL SELECT photoId FROM picker_target WHERE jobId = ?`,
+    [jobId, jobId, jobId],
+  );
+  return new Set(rows.map((row) => row.id));
+}

@@ -1,0 +1,78 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useRef, useState, type RefObject } from "react";
+import { Keyboard, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import { isTaskSection } from "@/domain/job-form/job-form";
+import type { FormError } from "@/domain/job-form/validation";
+import { useJobFormSession } from "@/hooks/use-job-form";
+import type { EditorItem, EditorSection } from "./editor-items";
+
+/** The scroll offset at which the large title has left the screen. */
+const TITLE_HEIGHT = 40;
+/** A section becomes current when its heading is this close to the top edge. */
+const SECTION_THRESHOLD = 32;
+
+export type EditorListRef = RefObject<FlashListRef<EditorItem> | null>;
+
+interface EditorScroll {
+  currentSection: EditorSection;
+  isTitleHidden: boolean;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  scrollToSection: (section: EditorSection) => void;
+  /** Scrolls to the invalid detail or row, and opens its sheet if it has one. */
+  revealError: (error: FormError) => void;
+}
+
+function findSectionAt(list: FlashListRef<EditorItem>, items: EditorItem[], offset: number): EditorSection {
+  let index = Math.max(0, list.getFirstVisibleIndex());
+  while ((list.getLayout(index + 1)?.y ?? Infinity) <= offset) {
+    index += 1;
+  }
+  return items[index]?.section ?? "details";
+}
+
+export function useEditorScroll(listRef: EditorListRef, items: EditorItem[]): EditorScroll {
+  const session = useJobFormSession();
+  const [currentSection, setCurrentSection] = useState<EditorSection>("details");
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const requestedSection = useRef<EditorSection>("photos");
+  const findSectionIndex = (section: EditorSection): number => items.findIndex((item) => item.section === section);
+
+  function scrollToSection(section: EditorSection): void {
+    Keyboard.dismiss();
+    requestedSection.current = section;
+    setCurrentSection(section);
+    void listRef.current?.scrollToIndex({ index: findSectionIndex(section), animated: true });
+  }
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const list = listRef.current;
+    if (!list) {
+      return;
+    }
+    const offset = nativeEvent.contentOffset.y;
+    setIsTitleHidden(offset > TITLE_HEIGHT);
+    // The last sections cannot reach the top edge, so at the end of the list the requested one is current.
+    const isAtEnd = offset > 0 && offset + nativeEvent.layoutMeasurement.height >= nativeEvent.contentSize.height - 1;
+    if (isAtEnd) {
+      const isRequestedVisible = findSectionIndex(requestedSection.current) >= list.getFirstVisibleIndex();
+      setCurrentSection(isRequestedVisible ? requestedSection.current : "photos");
+    } else {
+      setCurrentSection(findSectionAt(list, items, offset + SECTION_THRESHOLD));
+    }
+  }
+
+  function revealError(error: FormError): void {
+    if (error.section === "details") {
+      scrollToSection("details");
+      session.setSheet(error.field === "dates" ? { type: "dates" } : null);
+      return;
+    }
+    const index = items.findIndex((item) => "rowId" in item && item.rowId === error.rowId);
+    void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.3 });
+    if (!isTaskSection(error.section)) {
+      session.setSheet({ type: error.section, rowId: error.rowId, isNew: false });
+    }
+  }
+
+  return { currentSection, isTitleHidden, onScroll, scrollToSection, revealError };
+}

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+import type { RowSection } from "@/domain/job-form/job-form";
+import { useJobFormSession } from "@/hooks/use-job-form";
+import { showToast, useToastStore } from "@/store/toast-store";
+
+export function useUndoToast(): (message: string, undo: () => void) => void {
+  const { t } = useTranslation();
+  return (message, undo) => showToast({ message, action: { label: t("actions.undo"), onPress: undo } });
+}
+
+export function useRemoveRow(): (section: RowSection, rowId: string) => void {
+  const { t } = useTranslation("editor");
+  const session = useJobFormSession();
+  const showUndoToast = useUndoToast();
+  return (section, rowId) => showUndoToast(t(`${section}.removed`), session.removeRow(section, rowId));
+}
+
+/** An Undo that outlived the editor would change a form that nothing saves. */
+export function hideUndoToast(): void {
+  useToastStore.setState(({ toast }) => ({ toast: toast?.action ? null : toast }));
+}
