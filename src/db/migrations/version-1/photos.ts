@@ -23,8 +23,17 @@ CREATE TABLE pending_photos (
   id TEXT PRIMARY KEY,
   jobId TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
   filePath TEXT NOT NULL,
-  takenAt TEXT NOT NULL,
+  takenAt TEXT,
   beforePhotoId TEXT REFERENCES photos (id) ON DELETE SET NULL
+) STRICT;
+
+-- Library images that are not yet resized. The uri names the picker's copy in this device's cache directory.
+CREATE TABLE pending_imports (
+  id TEXT PRIMARY KEY,
+  jobId TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,
+  uri TEXT NOT NULL,
+  fileName TEXT,
+  takenAt TEXT
 ) STRICT;
 
 -- The destination of the open camera or library picker, for recovery after Android destroys the activity.

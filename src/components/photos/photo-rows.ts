@@ -1,0 +1,42 @@
+import { getPairNumbers } from "@/domain/pairing";
+import type { Photo } from "@/domain/photo";
+
+export const GRID_COLUMN_COUNT = 3;
+export const GRID_GAP = 3;
+
+export interface PhotoCell {
+  photo: Photo;
+  /** The photo's index in the job. */
+  index: number;
+  /** Null when the photo is unpaired, or its pair is the job's only one. */
+  pairNumber: number | null;
+}
+
+export interface PhotoRow {
+  key: string;
+  /** Null is the placeholder of a queued photo. */
+  cells: (PhotoCell | null)[];
+  isFirst: boolean;
+  nextRowCellCount: number;
+}
+
+export function buildPhotoCells(photos: Photo[]): PhotoCell[] {
+  const pairNumbers = getPairNumbers(photos);
+  return photos.map((photo, index) => ({
+    photo,
+    index,
+    pairNumber: photo.pairId !== null && pairNumbers.size > 1 ? (pairNumbers.get(photo.pairId) ?? null) : null,
+  }));
+}
+
+export function buildPhotoRows(photos: Photo[], placeholderCount = 0): PhotoRow[] {
+  const cells = [...buildPhotoCells(photos), ...Array.from({ length: placeholderCount }, () => null)];
+  const getRowCells = (rowIndex: number): PhotoRow["cells"] =>
+    cells.slice(rowIndex * GRID_COLUMN_COUNT, (rowIndex + 1) * GRID_COLUMN_COUNT);
+  return Array.from({ length: Math.ceil(cells.length / GRID_COLUMN_COUNT) }, (_, rowIndex) => ({
+    key: `photo-row-${rowIndex}`,
+    cells: getRowCells(rowIndex),
+    isFirst: rowIndex === 0,
+    nextRowCellCount: getRowCells(rowIndex + 1).length,
+  }));
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import type { Photo } from "@/domain/photo";
+import { useFormatter } from "@/hooks/use-language";
+import type { PhotoCell } from "./photo-rows";
+
+interface PhotoLabels {
+  /** "Before", or "Before 2" in a job with several pairs. Null for an unpaired photo. */
+  getPairLabel: (cell: PhotoCell) => string | null;
+  /** What a screen reader says for a cell. */
+  getCellLabel: (cell: PhotoCell) => string;
+  /** "Taken …", or "Added …" when the capture time is unknown. */
+  getTimeLabel: (photo: Photo) => string;
+}
+
+export function usePhotoLabels(): PhotoLabels {
+  const { t } = useTranslation(["photos", "common"]);
+  const formatter = useFormatter();
+
+  function getPairLabel({ photo, pairNumber }: PhotoCell): string | null {
+    return photo.pairRole && [t(`common:pairRole.${photo.pairRole}`), pairNumber].filter(Boolean).join(" ");
+  }
+
+  return {
+    getPairLabel,
+    getCellLabel: (cell) =>
+      [
+        t("cell.photo", { number: cell.index + 1 }),
+        getPairLabel(cell),
+        cell.photo.note && t("cell.hasNote"),
+        cell.photo.markup.length > 0 && t("cell.hasMarkup"),
+      ]
+        .filter(Boolean)
+        .join(", "),
+    getTimeLabel: ({ takenAt, addedAt }) =>
+      t(takenAt === null ? "time.added" : "time.taken", { time: formatter.formatDateTime(takenAt ?? addedAt) }),
+  };
+}
