@@ -9,10 +9,7 @@ import { IconTile } from "../ui/icon";
 import { PressableScale } from "../ui/pressable-scale";
 import { Skeleton } from "../ui/skeleton";
 import { Text } from "../ui/text";
-import { DeletePhotosSheet } from "./delete-photos-sheet";
 import { FailedShotBanner } from "./failed-shot-banner";
-import { PairPhotosSheet } from "./pair-photos-sheet";
-import { PhotoMenuSheet } from "./photo-menu-sheet";
 import { PhotoSectionHeader } from "./photo-section-header";
 import type { PhotoGrid } from "./use-photo-grid";
 
@@ -34,13 +31,11 @@ function EmptyGrid({ capture }: { capture: PhotoCapture }): ReactElement {
   );
 }
 
-/** Everything above the grid's rows. It owns the grid's sheets, so the list must keep it mounted. */
+/** Everything above the grid's rows. */
 export function PhotoGridHeader({ grid, capture }: { grid: PhotoGrid; capture: PhotoCapture }): ReactElement {
   const { t } = useTranslation(["photos", "common"]);
   const { failedShots } = useJobQueueState(grid.jobId);
   const hasRows = grid.rows.length > 0;
-  const sheetPhotos = grid.sheet?.photos ?? [];
-  const closeSheet = (): void => grid.setSheet(null);
 
   return (
     <View className={cn("gap-3", hasRows && "pb-3")}>
@@ -67,19 +62,6 @@ export function PhotoGridHeader({ grid, capture }: { grid: PhotoGrid; capture: P
       )}
       {grid.status === "pending" && !hasRows && <Skeleton className="aspect-[3/1]" />}
       {grid.status === "success" && !hasRows && <EmptyGrid capture={capture} />}
-      <PhotoMenuSheet grid={grid} capture={capture} />
-      <PairPhotosSheet
-        isOpen={grid.sheet?.kind === "pair"}
-        photos={sheetPhotos}
-        onClose={closeSheet}
-        onPaired={grid.endSelection}
-      />
-      <DeletePhotosSheet
-        isOpen={grid.sheet?.kind === "delete"}
-        photos={sheetPhotos}
-        onClose={closeSheet}
-        onDeleted={grid.endSelection}
-      />
     </View>
   );
 }

@@ -5,6 +5,13 @@ import { i18n } from "@/i18n/i18n";
 
 const MAX_LISTED_FILE_COUNT = 3;
 
+function formatFileNames(names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_FILE_COUNT).join(", ");
+  return names.length > MAX_LISTED_FILE_COUNT
+    ? `${listedNames} (+${names.length - MAX_LISTED_FILE_COUNT})`
+    : listedNames;
+}
+
 /** Returns one sentence for each kind of failure in `failures`; an empty string when there is none. */
 export function describePhotoFailures(failures: PhotoFailure[], language: LanguageCode): string {
   const t = i18n.getFixedT(language, "photos");
@@ -19,10 +26,8 @@ export function describePhotoFailures(failures: PhotoFailure[], language: Langua
       .filter((failure) => failure.origin === "library" && failure.reason === reason)
       .map((failure) => failure.fileName ?? t("failures.unnamedFile"));
     if (names.length > 0) {
-      const listedNames =
-        names.length > MAX_LISTED_FILE_COUNT ? [...names.slice(0, MAX_LISTED_FILE_COUNT), "…"] : names;
       sentences.push(
-        t(`failures.${reason}`, { count: names.length, fileNames: listedNames.join(", "), limit: MAX_PHOTOS_PER_JOB }),
+        t(`failures.${reason}`, { count: names.length, fileNames: formatFileNames(names), limit: MAX_PHOTOS_PER_JOB }),
       );
     }
   }

@@ -18,6 +18,8 @@ export interface CameraOptions {
   beforePhotoId?: string;
   /** Receives the future photo's id before `onBeforeLaunch`. After a cancelled shot, no photo has that id. */
   onPhotoId?: (photoId: string) => void;
+  /** Called when no shot came back, whether the user cancelled or an error occurred. */
+  onCancel?: () => void;
 }
 
 /** Refuses before the picker opens, so that the user does not take a shot that the job cannot keep. */
@@ -39,11 +41,10 @@ export async function clearTarget(context: ServiceContext, { photoId }: PickerTa
   await context.database.runTransaction((transaction) => deletePickerTarget(transaction, photoId), { isSilent: true });
 }
 
-/** Resolves to null when the user cancels. Pass the result to `addCameraShot` at once. */
-export async function openCamera(
+async function launchCamera(
   context: ServiceContext,
   jobId: string,
-  { beforePhotoId, onPhotoId, onBeforeLaunch }: CameraOptions & PickerOptions = {},
+  { beforePhotoId, onPhotoId, onBeforeLaunch }: CameraOptions & PickerOptions,
 ): Promise<CameraShot | null> {
   const { photoPicker } = context.device;
   await assertCanAddPhoto(context, jobId);
@@ -62,6 +63,23 @@ export async function openCamera(
     return null;
   }
   return { shot: createPendingShot(target, new Date().toISOString()), cacheUri: image.uri };
+}
+
+/** Resolves to null when the user cancels. Pass the result to `addCameraShot` at once. */
+export async function openCamera(
+  context: ServiceContext,
+  jobId: string,
+  options: CameraOptions & PickerOptions = {},
+): Promise<CameraShot | null> {
+  let cameraShot: CameraShot | null = null;
+  try {
+    cameraShot = await launchCamera(context, jobId, options);
+    return cameraShot;
+  } finally {
+    if (!cameraShot) {
+      options.onCancel?.();
+    }
+  }
 }
 
 /** Resolves to the images in selection order; empty when the user cancels. Pass them to `addPhotos`. */
