@@ -18,6 +18,30 @@ export function isSignatureComplete(strokes: SignatureStroke[]): boolean {
   return strokes.flat().length >= MIN_SIGNATURE_POINT_COUNT;
 }
 
+export interface SignatureInput {
+  hasConsented: boolean;
+  signerName: string;
+  remarks: string;
+  strokes: SignatureStroke[];
+}
+
+export type MissingInput = "consent" | "name" | "signature" | "fullSignature";
+
+/** Returns what the signer still has to provide, in screen order. `fullSignature` means too little ink. */
+export function listMissingInputs({ hasConsented, signerName, strokes }: SignatureInput): MissingInput[] {
+  const missingInputs: MissingInput[] = [];
+  if (!hasConsented) {
+    missingInputs.push("consent");
+  }
+  if (signerName.trim() === "") {
+    missingInputs.push("name");
+  }
+  if (!isSignatureComplete(strokes)) {
+    missingInputs.push(strokes.length === 0 ? "signature" : "fullSignature");
+  }
+  return missingInputs;
+}
+
 /** Returns `stroke` with `point` appended, or `stroke` itself when `point` is too close to its last point. */
 export function extendStroke(stroke: SignatureStroke, point: SignaturePoint): SignatureStroke {
   "worklet";
