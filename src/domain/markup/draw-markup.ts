@@ -27,7 +27,7 @@ const ROUND_CAP: StrokeCap.Round = 1;
 const ROUND_JOIN: StrokeJoin.Round = 1;
 
 /** Returns a fill paint, or a stroke paint when `strokeWidth` is given. The caller disposes it. */
-export function createPaint(skia: SkiaApi, color: string, strokeWidth?: number): SkPaint {
+function createPaint(skia: SkiaApi, color: string, strokeWidth?: number): SkPaint {
   "worklet";
   const paint = skia.Paint();
   paint.setAntiAlias(true);
