@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { IndexedCustomer } from "@/domain/customer-list";
@@ -44,6 +44,8 @@ function CustomerRow({ customer, isSelected, onPress }: CustomerRowProps): React
 
 interface CustomerListProps {
   customers: IndexedCustomer[];
+  /** The search that gave `customers`. A new one scrolls to the top. */
+  query: string;
   /** Makes the rows options of a picker. Null selects none. */
   selectedId?: string | null;
   header?: ReactElement;
@@ -54,13 +56,21 @@ interface CustomerListProps {
 /** A virtualised list with a card for each index letter. */
 export function CustomerList({
   customers,
+  query,
   selectedId,
   header,
   bottomInset,
   onPressCustomer,
 }: CustomerListProps): ReactElement {
+  const listRef = useRef<FlashListRef<IndexedCustomer>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   return (
     <FlashList
+      ref={listRef}
       data={customers}
       keyExtractor={(customer) => customer.id}
       keyboardShouldPersistTaps="handled"

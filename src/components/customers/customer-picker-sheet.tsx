@@ -62,6 +62,7 @@ function CustomerOptions({ selectedId, onSelect }: CustomerOptionsProps): ReactE
       </View>
       <CustomerList
         customers={customers}
+        query={name}
         selectedId={selectedId}
         header={header}
         bottomInset={16}

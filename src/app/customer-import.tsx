@@ -1,0 +1,1 @@
+export { CustomerImportScreen as default } from "@/components/customers/import/customer-import-screen";
