@@ -10,6 +10,7 @@ import { useActionAfterSave, useMarkReady, useSaveJob } from "@/hooks/use-job-sa
 import { useJob } from "@/hooks/use-jobs";
 import { usePhotoCapture } from "@/hooks/use-photo-capture";
 import { PhotoCaptureButtons } from "../../photos/photo-capture-buttons";
+import { PhotoGridSheets } from "../../photos/photo-grid-sheets";
 import { PhotoSelectionBar } from "../../photos/photo-selection-bar";
 import { usePhotoGrid } from "../../photos/use-photo-grid";
 import { Button } from "../../ui/button";
@@ -90,6 +91,7 @@ function JobEditor({ job, defectPhotoId }: { job: Job; defectPhotoId?: string })
         )}
       </BottomBar>
       <EditorSheets capture={capture} />
+      <PhotoGridSheets grid={grid} capture={capture} />
     </Screen>
   );
 }
