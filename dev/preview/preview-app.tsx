@@ -19,7 +19,13 @@ export async function startPreviewApp(url: URL): Promise<void> {
     deleteBrowserKey();
   }
   if (parameters.has("demo")) {
+    const notice = Object.assign(document.createElement("p"), {
+      className: "preview-notice",
+      textContent: "Loading demo data…",
+    });
+    document.getElementById("root")?.append(notice);
     await loadDemoData(device);
+    notice.remove();
   }
   if (parameters.has("loseKey")) {
     deleteBrowserKey();

@@ -4,6 +4,7 @@ import { i18n } from "@/i18n/i18n";
 
 /** Printed by browser-only dependencies, about code that is not the app's. */
 const IGNORED_MESSAGES = [/GL Driver Message|software WebGL/];
+const MAX_SCREENSHOT_ATTEMPTS = 5;
 
 function createPreview(page, t, screenshotDirectory) {
   const getControl = (name, role = "button") =>
@@ -50,9 +51,16 @@ function createPreview(page, t, screenshotDirectory) {
       await page.mouse.up();
     },
     async saveScreenshot(name) {
-      // Lets sheets finish sliding and images finish fading in.
-      await page.waitForTimeout(700);
-      await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
+      // Waits for sheets to finish sliding and for thumbnails to load, but not for a spinner to stop.
+      let previousImage = Buffer.alloc(0);
+      for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt += 1) {
+        await page.waitForTimeout(400);
+        const image = await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
+        if (image.equals(previousImage)) {
+          return;
+        }
+        previousImage = image;
+      }
     },
   };
 }

@@ -9,6 +9,7 @@ import { EmptyState, ErrorState } from "../ui/empty-state";
 import { playTapHaptic } from "../ui/haptics";
 import { SkeletonList } from "../ui/skeleton";
 import { useTabBarInset } from "../ui/tab-bar";
+import { ResumeDraftBanner } from "./editor/resume-draft-banner";
 import { JobCard } from "./job-card";
 import { JobMenuSheet } from "./job-menu-sheet";
 
@@ -59,6 +60,7 @@ export function JobList({ filter, onClearFilter }: JobListProps): ReactElement {
         )}
         ListHeaderComponent={
           <>
+            <ResumeDraftBanner className="mb-3" />
             <BackupReminder className="pb-3" />
           </>
         }

@@ -15,7 +15,7 @@ async function renderTwoJobs() {
 
 async function openDeleteSheet(title) {
   await fireEvent(screen.getByRole("button", { name: new RegExp(title) }), "longPress");
-  await press("Delete job");
+  await press(/Delete job/);
   await screen.findByText(`Delete “${title}”?`);
 }
 
