@@ -19,7 +19,10 @@ export function useSaveJob(revealError: (error: FormError) => void): SaveJob {
     const errors = listFormErrors(session.store.getState().form);
     if (errors[0]) {
       revealError(errors[0]);
-      showToast({ message: t("incomplete", { count: errors.length }) });
+      // A toast would cover the fields of the sheet that now shows the error.
+      if (!session.store.getState().sheet) {
+        showToast({ message: t("incomplete", { count: errors.length }) });
+      }
     }
     return errors.length === 0;
   };

@@ -107,7 +107,7 @@ export function createJobFormActions(store: JobFormStore, createRowId: () => str
       const rowId = createRowId();
       store.setState((state) => ({
         form: appendEntry(removeUnusedEntry(state), section, rowId, toCalendarDate(new Date())),
-        sheet: { type: section, rowId, isNew: true },
+        sheet: { type: section, rowId, mode: "add" },
       }));
       return rowId;
     },

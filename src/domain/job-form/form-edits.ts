@@ -68,7 +68,7 @@ export function isEntryEmpty<Section extends EntrySection>(section: Section, row
 
 /** Reverts `appendEntry` when the open sheet's row is new and still empty. Otherwise returns `form` itself. */
 export function removeUnusedEntry({ form, sheet }: DraftPayload): JobForm {
-  if (!sheet || !("rowId" in sheet) || !sheet.isNew) {
+  if (!sheet || !("rowId" in sheet) || sheet.mode !== "add") {
     return form;
   }
   const row = findRow(form, sheet.type, sheet.rowId);

@@ -57,7 +57,8 @@ const jobFormSchema = z.object({
 
 const sheetSchema = z.union([
   z.object({ type: z.enum(["customer", "site", "dates", "copyChecklist"]) }),
-  z.object({ type: z.enum(ENTRY_SECTIONS), rowId: z.string(), isNew: z.boolean() }),
+  // The mode is `fix` when a save found the row invalid and opened its sheet.
+  z.object({ type: z.enum(ENTRY_SECTIONS), rowId: z.string(), mode: z.enum(["add", "edit", "fix"]) }),
 ]);
 
 /** The JSON in `drafts.payload`. */

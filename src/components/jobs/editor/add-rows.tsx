@@ -70,7 +70,11 @@ export function NewEntryRow({ section, isFirst }: { section: EntrySection; isFir
   const session = useJobFormSession();
   return (
     <GroupedCell isFirst={isFirst} isLast>
-      <PressableScale onPress={() => session.addEntry(section)} className="flex-row items-center pr-3.5">
+      <PressableScale
+        aria-label={t(`${section}.add`)}
+        onPress={() => session.addEntry(section)}
+        className="flex-row items-center pr-3.5"
+      >
         <AddIcon />
         <Text tone="primary" className="flex-1 py-2">
           {t(`${section}.add`)}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
@@ -11,7 +11,7 @@ import { RowGroup } from "../../ui/card";
 import { Checkbox } from "../../ui/checkbox";
 import { SectionHeader } from "../../ui/section-header";
 import { SegmentedControl } from "../../ui/segmented-control";
-import { TextField } from "../../ui/text-field";
+import { TextField, type TextInputHandle } from "../../ui/text-field";
 import { DateField } from "./date-field";
 import { DefectPhotos } from "./defect-photos";
 import type { EntryFieldsProps } from "./entry-fields";
@@ -29,11 +29,20 @@ export function DefectFields({
   const session = useJobFormSession();
   const usedLocations = useJobForm(useShallow(({ form }) => form.defects.map((defect) => defect.location).reverse()));
   const updateDefect = (changes: Partial<FormRow<"defects">>): void => session.updateRow("defects", row.id, changes);
+  const descriptionRef = useRef<TextInputHandle>(null);
+
+  // On a small screen the description may be scrolled out of view when Done rejects it.
+  useEffect(() => {
+    if (errors.description) {
+      descriptionRef.current?.focus();
+    }
+  }, [errors.description]);
 
   return (
     <>
       <RowGroup>
         <TextField
+          ref={descriptionRef}
           multiline
           autoFocus={shouldFocus}
           label={t("defects.description")}

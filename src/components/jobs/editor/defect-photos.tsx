@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { findRow, type FormRow } from "@/domain/job-form/job-form";
@@ -14,6 +14,7 @@ import { Text } from "../../ui/text";
 function ActionTile({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }): ReactElement {
   return (
     <PressableScale
+      aria-label={label}
       onPress={() => {
         Keyboard.dismiss();
         onPress();
@@ -33,6 +34,7 @@ export function DefectPhotos({ defect, capture }: { defect: FormRow<"defects">; 
   const session = useJobFormSession();
   const { data: jobPhotos = [] } = useJobPhotos(session.jobId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const shotPhotoId = useRef<string | null>(null);
   const photos = defect.photoIds.flatMap((photoId) => jobPhotos.find(({ id }) => id === photoId) ?? []);
 
   /** Reads the ids from the store, because the camera calls back after later renders. */
@@ -41,12 +43,18 @@ export function DefectPhotos({ defect, capture }: { defect: FormRow<"defects">; 
     session.updateRow("defects", defect.id, { photoIds: edit(photoIds) });
   }
 
-  function unlinkPhoto(photoId: string): void {
+  function unlinkPhoto(photoId: string | null): void {
     editPhotoIds((photoIds) => photoIds.filter((id) => id !== photoId));
   }
 
   function takePhoto(): void {
-    capture.takePhoto({ onPhotoId: (photoId) => editPhotoIds((photoIds) => [...photoIds, photoId]) });
+    capture.takePhoto({
+      onPhotoId(photoId) {
+        shotPhotoId.current = photoId;
+        editPhotoIds((photoIds) => [...photoIds, photoId]);
+      },
+      onCancel: () => unlinkPhoto(shotPhotoId.current),
+    });
   }
 
   return (

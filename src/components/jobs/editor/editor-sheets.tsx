@@ -13,6 +13,7 @@ import { ChecklistSources } from "./checklist-sources";
 import { DatesFields } from "./dates-fields";
 import { EntrySheet } from "./entry-sheet";
 import { SiteFields } from "./site-fields";
+import { hideUndoToast } from "./use-undo-toast";
 
 /** Shows the sheet that the form store names, so that a resumed draft reopens it. */
 export function EditorSheets({ capture }: { capture: PhotoCapture }): ReactElement {
@@ -22,10 +23,11 @@ export function EditorSheets({ capture }: { capture: PhotoCapture }): ReactEleme
   const openType = useJobForm(({ sheet }) => (isFocused ? sheet?.type : undefined));
   const customerId = useJobForm(({ form }) => form.details.customerId);
 
-  // An input of the list would otherwise keep the keyboard open behind the sheet.
+  // The keyboard of a list input, and the Undo toast of a list row, would cover the sheet.
   useEffect(() => {
     if (openType) {
       Keyboard.dismiss();
+      hideUndoToast();
     }
   }, [openType]);
 

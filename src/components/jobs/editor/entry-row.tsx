@@ -112,7 +112,7 @@ export function EntryRow({ section, rowId, rowIndex }: EntryRowProps): ReactElem
   return (
     <GroupedCell isFirst={rowIndex === 0} isLast={false}>
       <PressableScale
-        onPress={() => session.setSheet({ type: section, rowId, isNew: false })}
+        onPress={() => session.setSheet({ type: section, rowId, mode: "edit" })}
         className="min-h-[52px] flex-row items-center gap-1.5 px-3.5 py-2.5"
       >
         <View className="flex-1 gap-1">

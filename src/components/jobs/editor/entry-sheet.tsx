@@ -41,8 +41,9 @@ export function EntrySheet({ section, isOpen, capture, onClose }: EntrySheetProp
   const row = useJobForm(({ form, sheet }) =>
     sheet?.type === section ? findRow(form, section, sheet.rowId) : undefined,
   );
-  const isNew = useJobForm(({ sheet }) => sheet?.type === section && sheet.isNew);
+  const mode = useJobForm(({ sheet }) => (sheet?.type === section ? sheet.mode : undefined));
   const [rejectedRowId, setRejectedRowId] = useState<string | null>(null);
+  const isNew = mode === "add";
   const isUnused = row !== undefined && isNew && isEntryEmpty(section, row);
 
   function submitRow(submittedRow: FormRow<EntrySection>, onValid: () => void): void {
@@ -71,6 +72,7 @@ export function EntrySheet({ section, isOpen, capture, onClose }: EntrySheetProp
       isOpen={isOpen && row !== undefined}
       onClose={onClose}
       title={section === "defects" ? t("defects.row", { number: defectNumber }) : t(`${section}.sheetTitle`)}
+      subtitle={mode === "fix" ? t("finishEntry") : undefined}
       headerTrailing={
         row && (
           <IconButton

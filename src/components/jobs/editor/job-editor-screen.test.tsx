@@ -103,7 +103,7 @@ describe("leaving", () => {
     await enterText("Job title", "");
 
     await press("More");
-    await press("Delete job");
+    await press(/Delete job/);
     await screen.findByText("Delete “Boiler swap”?");
     await press("Delete job");
 
@@ -143,9 +143,9 @@ describe("details", () => {
     const job = await createTestJob(context);
     await openJob(context);
 
-    await press("Add customer");
-    await press(/^Harbour Lettings/);
-    await press("Add site address");
+    await press(/Add customer/);
+    await press(/Harbour Lettings/);
+    await press(/Add site address/);
     await press(/Use the customer’s address/);
     await press(/Add GPS pin/);
     await screen.findByText("51.45451, -2.58791");
@@ -159,7 +159,7 @@ describe("details", () => {
     const { context } = await openWorksheet();
     context.device.script.locationPermission = "denied";
 
-    await press("Add site address");
+    await press(/Add site address/);
     await press(/Add GPS pin/);
 
     expect(await screen.findByText("You can still type the address.")).toBeOnTheScreen();

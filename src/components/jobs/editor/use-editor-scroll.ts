@@ -70,7 +70,7 @@ export function useEditorScroll(listRef: EditorListRef, items: EditorItem[]): Ed
     const index = items.findIndex((item) => "rowId" in item && item.rowId === error.rowId);
     void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.3 });
     if (!isTaskSection(error.section)) {
-      session.setSheet({ type: error.section, rowId: error.rowId, isNew: false });
+      session.setSheet({ type: error.section, rowId: error.rowId, mode: "fix" });
     }
   }
 

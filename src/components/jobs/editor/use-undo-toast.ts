@@ -15,7 +15,7 @@ export function useRemoveRow(): (section: RowSection, rowId: string) => void {
   return (section, rowId) => showUndoToast(t(`${section}.removed`), session.removeRow(section, rowId));
 }
 
-/** An Undo that outlived the editor would change a form that nothing saves. */
+/** Call it when the editor closes: a later Undo would change a form that nothing saves. */
 export function hideUndoToast(): void {
   useToastStore.setState(({ toast }) => ({ toast: toast?.action ? null : toast }));
 }
