@@ -29,7 +29,7 @@ test("grid, selection, pairing and reordering", async ({ preview }) => {
   await preview.open("/?demo");
   await press(/Boiler swap/);
   await press(new RegExp(`^${t("photos:grid.title")}`), "tab");
-  await getCell(preview, 6).waitFor();
+  await getCell(preview, 6).hover();
   await saveScreenshot("photos-grid");
 
   await press(t("photos:actions.select"));
@@ -41,8 +41,7 @@ test("grid, selection, pairing and reordering", async ({ preview }) => {
   await press(t("common:actions.cancel"));
   await press(t("photos:actions.pair"));
   await saveScreenshot("photos-pair-replacing");
-  await press(t("photos:actions.swap"));
-  await preview.getControl(t("common:actions.close")).click({ position: { x: 10, y: 10 } });
+  await press(t("common:actions.close"));
   await press(t("common:actions.cancel"));
 
   await press(t("photos:actions.pair"));

@@ -7,7 +7,7 @@ import { useServiceContext } from "@/hooks/use-services";
 import { pairPhotos } from "@/services/photos/pair-photos";
 import { showToast } from "@/store/toast-store";
 import { Banner } from "../ui/banner";
-import { Button } from "../ui/button";
+import { Button, IconButton } from "../ui/button";
 import { playSuccessHaptic } from "../ui/haptics";
 import { Sheet } from "../ui/sheet";
 import { PairComparison } from "./pair-comparison";
@@ -28,7 +28,7 @@ interface PairPhotosSheetProps {
 }
 
 export function PairPhotosSheet({ isOpen, photos, onClose, onPaired }: PairPhotosSheetProps): ReactElement {
-  const { t } = useTranslation("photos");
+  const { t } = useTranslation(["photos", "common"]);
   const context = useServiceContext();
   const [swappedPair, setSwappedPair] = useState<PairedPhotos | null>(null);
   const pair = swappedPair ?? getInitialPair(photos);
@@ -59,6 +59,9 @@ export function PairPhotosSheet({ isOpen, photos, onClose, onPaired }: PairPhoto
       onClose={closeSheet}
       title={t("pair.title")}
       subtitle={t("pair.subtitle")}
+      headerTrailing={
+        <IconButton icon="close" variant="secondary" label={t("common:actions.close")} onPress={closeSheet} />
+      }
       footer={
         pair && <Button label={t("pair.confirm")} isLoading={pairing.isPending} onPress={() => pairing.mutate(pair)} />
       }

@@ -24,7 +24,7 @@ export function PhotoMenuSheet({ grid, capture }: { grid: PhotoGrid; capture: Ph
     const pair = findPair(grid.photos, photo.pairId);
     if (pair) {
       return [
-        { label: t("actions.viewPair"), icon: "git-compare", onPress: () => openPairScreen(grid.jobId, pair.pairId) },
+        { label: t("actions.viewPair"), icon: "eye", onPress: () => openPairScreen(grid.jobId, pair.pairId) },
         { label: t("actions.swap"), icon: "swap-horizontal", onPress: () => swapping.mutate(pair.pairId) },
         { label: t("actions.unpair"), icon: "unlink", onPress: () => unpairing.mutate(pair) },
       ];
@@ -37,7 +37,7 @@ export function PhotoMenuSheet({ grid, capture }: { grid: PhotoGrid; capture: Ph
       },
       {
         label: t("actions.pairWithAnother"),
-        icon: "git-compare",
+        icon: "link",
         disabled: isOnlyPhoto,
         onPress: () => grid.selectPhotos("pair", [photo]),
       },
@@ -50,7 +50,7 @@ export function PhotoMenuSheet({ grid, capture }: { grid: PhotoGrid; capture: Ph
       { label: t("actions.select"), icon: "checkmark-circle", onPress: () => grid.selectPhotos("select", [photo]) },
       {
         label: t("actions.reorder"),
-        icon: "move",
+        icon: "swap-vertical",
         disabled: isOnlyPhoto,
         onPress: () => openReorderScreen(grid.jobId),
       },

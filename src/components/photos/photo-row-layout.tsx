@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { cn } from "../ui/class-names";
 import { Skeleton } from "../ui/skeleton";
-import { GRID_COLUMN_COUNT, GRID_GAP, type PhotoCell, type PhotoRow } from "./photo-rows";
+import { GRID_COLUMN_COUNT, type PhotoCell, type PhotoRow } from "./photo-rows";
+
+const GRID_GAP = 3;
 
 /** Rounds the corners that lie on the outline of the grid. */
 function getCornerClasses({ cells, isFirst, nextRowCellCount }: PhotoRow, columnIndex: number): string {

@@ -2,7 +2,6 @@ import { getPairNumbers } from "@/domain/pairing";
 import type { Photo } from "@/domain/photo";
 
 export const GRID_COLUMN_COUNT = 3;
-export const GRID_GAP = 3;
 
 export interface PhotoCell {
   photo: Photo;

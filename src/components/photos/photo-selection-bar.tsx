@@ -27,7 +27,7 @@ export function PhotoSelectionBar({ grid }: { grid: PhotoGrid }): ReactElement {
         <View className="flex-row gap-2.5">
           <Button
             variant="secondary"
-            icon="git-compare"
+            icon="link"
             label={t("actions.pair")}
             disabled={count !== 2}
             onPress={() => grid.setSheet({ kind: "pair", photos })}

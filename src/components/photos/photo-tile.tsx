@@ -39,8 +39,12 @@ export function PhotoTile({ cell, isSelected }: PhotoTileProps): ReactElement {
       <View aria-hidden className="absolute inset-x-1.5 bottom-1.5 flex-row flex-wrap-reverse gap-1">
         {pairLabel !== null && <PhotoBadge label={pairLabel} />}
         {!!photo.note && <PhotoBadge icon="chatbox" />}
-        {photo.markup.length > 0 && <PhotoBadge icon="pencil" />}
       </View>
+      {photo.markup.length > 0 && (
+        <View aria-hidden className="absolute left-1.5 top-1.5">
+          <PhotoBadge icon="brush" />
+        </View>
+      )}
     </>
   );
 }

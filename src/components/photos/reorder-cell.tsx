@@ -6,17 +6,20 @@ import { PhotoBadge } from "./photo-badge";
 import type { PhotoCell } from "./photo-rows";
 import { PhotoTile } from "./photo-tile";
 import { usePhotoLabels } from "./use-photo-labels";
+import { useIsThumbnailNeeded, type ReorderViewport } from "./use-reorder-viewport";
 
 interface ReorderCellProps {
   cell: PhotoCell;
   photoCount: number;
+  viewport: ReorderViewport;
   onMove: (move: PhotoMove) => void;
 }
 
 /** A draggable cell. Screen readers move it through its accessibility actions. */
-export function ReorderCell({ cell, photoCount, onMove }: ReorderCellProps): ReactElement {
+export function ReorderCell({ cell, photoCount, viewport, onMove }: ReorderCellProps): ReactElement {
   const { t } = useTranslation("photos");
   const { getCellLabel } = usePhotoLabels();
+  const isThumbnailNeeded = useIsThumbnailNeeded(viewport, cell);
   const { photo, index } = cell;
   const moves = (
     [
@@ -42,14 +45,16 @@ export function ReorderCell({ cell, photoCount, onMove }: ReorderCellProps): Rea
       aria-label={getCellLabel(cell)}
       accessibilityActions={moves.map(({ name }) => ({ name, label: t(`actions.${name}`) }))}
       onAccessibilityAction={(event) => runAction(event.nativeEvent.actionName)}
-      className="aspect-square overflow-hidden rounded-xl border-continuous"
+      className="aspect-square overflow-hidden rounded-xl border-continuous bg-fill"
     >
-      <View className="pointer-events-none flex-1">
-        <PhotoTile cell={cell} />
-        <View className="absolute left-1.5 top-1.5">
-          <PhotoBadge label={String(index + 1)} />
+      {isThumbnailNeeded && (
+        <View className="pointer-events-none flex-1">
+          <PhotoTile cell={cell} />
+          <View className="absolute right-1.5 top-1.5">
+            <PhotoBadge label={String(index + 1)} />
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }

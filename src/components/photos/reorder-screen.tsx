@@ -15,14 +15,16 @@ import { QueryScreen } from "../ui/query-screen";
 import { BottomBar, Screen } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
 import { Text } from "../ui/text";
-import { buildPhotoCells, GRID_COLUMN_COUNT } from "./photo-rows";
+import { buildPhotoCells } from "./photo-rows";
 import { ReorderCell } from "./reorder-cell";
+import { REORDER_COLUMN_COUNT, REORDER_GAP, REORDER_MARGIN, useReorderViewport } from "./use-reorder-viewport";
 
-const CELL_GAP = 6;
+const SCROLL_THROTTLE_MS = 50;
 
 function SortablePhotoGrid({ jobId, photos }: { jobId: string; photos: Photo[] }): ReactElement {
   const context = useServiceContext();
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
+  const viewport = useReorderViewport();
   const [failureCount, setFailureCount] = useState(0);
   const moving = useAppMutation({
     mutationFn: (move: PhotoMove) => movePhoto(context, jobId, move),
@@ -34,18 +36,28 @@ function SortablePhotoGrid({ jobId, photos }: { jobId: string; photos: Photo[] }
   });
 
   return (
-    <Animated.ScrollView ref={scrollableRef} contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}>
+    <Animated.ScrollView
+      ref={scrollableRef}
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
+      onScroll={(event) => viewport.setState({ scrollOffset: event.nativeEvent.contentOffset.y })}
+      contentContainerStyle={{ paddingHorizontal: REORDER_MARGIN, paddingBottom: REORDER_MARGIN }}
+    >
       <Sortable.Grid
         // The grid keeps the dropped order by itself, so after a failed save it remounts to show the stored one.
         key={failureCount}
         data={buildPhotoCells(photos)}
         keyExtractor={(cell) => cell.photo.id}
-        renderItem={({ item }) => <ReorderCell cell={item} photoCount={photos.length} onMove={moving.mutate} />}
-        columns={GRID_COLUMN_COUNT}
-        rowGap={CELL_GAP}
-        columnGap={CELL_GAP}
+        renderItem={({ item }) => (
+          <ReorderCell cell={item} photoCount={photos.length} viewport={viewport} onMove={moving.mutate} />
+        )}
+        columns={REORDER_COLUMN_COUNT}
+        rowGap={REORDER_GAP}
+        columnGap={REORDER_GAP}
         scrollableRef={scrollableRef}
-        onDragStart={playTapHaptic}
+        onDragStart={({ key }) => {
+          playTapHaptic();
+          viewport.setState({ draggedPhotoId: key });
+        }}
         onDragEnd={({ key, toIndex }) => moving.mutate({ photoId: key, toIndex })}
       />
     </Animated.ScrollView>

@@ -8,7 +8,7 @@ interface PhotoLabels {
   getPairLabel: (cell: PhotoCell) => string | null;
   /** What a screen reader says for a cell. */
   getCellLabel: (cell: PhotoCell) => string;
-  /** "Taken …", or "Added …" when the capture time is unknown. */
+  /** The capture time, or "Added …" when it is unknown. */
   getTimeLabel: (photo: Photo) => string;
 }
 
@@ -32,6 +32,6 @@ export function usePhotoLabels(): PhotoLabels {
         .filter(Boolean)
         .join(", "),
     getTimeLabel: ({ takenAt, addedAt }) =>
-      t(takenAt === null ? "time.added" : "time.taken", { time: formatter.formatDateTime(takenAt ?? addedAt) }),
+      takenAt === null ? t("addedAt", { time: formatter.formatDateTime(addedAt) }) : formatter.formatDateTime(takenAt),
   };
 }
