@@ -1,4 +1,4 @@
-import { FRAME_PADDING, type Block } from "./blocks/block";
+import { FRAME_PADDING, HEADING_HEIGHT, type Block } from "./blocks/block";
 import { TOP_MARGIN, type BodyArea } from "./page-style";
 import type { PageElement } from "./report-layout";
 
@@ -7,16 +7,23 @@ const MAX_UNSPLIT_RATIO = 0.62;
 /** The elements that start this close to the top of a split block stay on one page. */
 const MIN_FIRST_PART_HEIGHT = 60;
 
+export interface FlowSection {
+  heading?: Block;
+  /** Opens each further page of the section. */
+  continuedHeading?: Block;
+  blocks: Block[];
+}
+
 function getPadding(block: Block): number {
   return block.isFramed ? FRAME_PADDING : 0;
 }
 
-function getFullHeight(block: Block): number {
-  return block.bottom + 2 * getPadding(block);
-}
-
 function getRequiredBottom(element: PageElement): number {
   return element.y + (element.requiredHeight ?? element.height);
+}
+
+function findMinimum(values: number[]): number {
+  return values.reduce((minimum, value) => Math.min(minimum, value), Infinity);
 }
 
 function findMaximum(values: number[]): number {
@@ -29,77 +36,107 @@ function getRequiredHeight(blocks: Block[], index: number, body: BodyArea): numb
   if (!block) {
     return 0;
   }
-  const height = getFullHeight(block) - (block.shrink?.maxReduction ?? 0);
-  if (height > body.height * MAX_UNSPLIT_RATIO) {
+  const paddingHeight = 2 * getPadding(block);
+  const height = block.bottom + paddingHeight - (block.shrink?.maxReduction ?? 0);
+  const maxUnsplitHeight = block.isFramed
+    ? body.height - HEADING_HEIGHT - block.spaceBefore
+    : body.height * MAX_UNSPLIT_RATIO;
+  if (height > maxUnsplitHeight) {
     const firstElements = block.elements.filter((element) => element.y < MIN_FIRST_PART_HEIGHT);
-    const firstPartHeight = findMaximum(firstElements.map(getRequiredBottom)) + 2 * getPadding(block);
-    return Math.min(firstPartHeight, height);
+    const firstPartHeight = findMaximum(firstElements.map(getRequiredBottom)) + paddingHeight;
+    return block.spaceBefore + Math.min(firstPartHeight, height);
   }
-  const nextBlock = blocks[index + 1];
-  return block.keepsWithNext && nextBlock
-    ? height + nextBlock.spaceBefore + getRequiredHeight(blocks, index + 1, body)
-    : height;
+  return block.spaceBefore + height + (block.keepsWithNext ? getRequiredHeight(blocks, index + 1, body) : 0);
 }
 
 function shrinkBlock(block: Block, availableHeight: number): Block {
   const excessHeight = Math.ceil(block.bottom - availableHeight);
-  const canFit = block.shrink && excessHeight > 0 && excessHeight <= Math.ceil(block.shrink.maxReduction);
-  return canFit && block.shrink ? block.shrink.reduceHeight(excessHeight) : block;
+  return block.shrink && excessHeight > 0 && excessHeight <= Math.ceil(block.shrink.maxReduction)
+    ? block.shrink.reduceHeight(excessHeight)
+    : block;
 }
 
-/** Distributes `blocks` over pages, and returns the elements of each page with `y` measured from its top. */
-export function flowBlocks(blocks: Block[], body: BodyArea): PageElement[][] {
+/** Distributes `sections` over pages, and returns the elements of each page with `y` measured from its top. */
+export function flowBlocks(sections: FlowSection[], body: BodyArea): PageElement[][] {
   const pages: PageElement[][] = [];
   let page: PageElement[] = [];
   let y = TOP_MARGIN;
+  /** A heading is not content. */
+  let hasContent = false;
 
-  function startPage(): void {
+  function placeElements(elements: PageElement[], offset: number): void {
+    elements.forEach((element) => page.push({ ...element, y: element.y + offset }));
+  }
+
+  function skipSpaceBefore(block: Block): void {
+    y += page.length > 0 ? block.spaceBefore : 0;
+  }
+
+  function placeHeading(heading: Block): void {
+    skipSpaceBefore(heading);
+    placeElements(heading.elements, y);
+    y += heading.bottom;
+  }
+
+  function startPage(heading?: Block): void {
     pages.push(page);
     page = [];
     y = body.top;
+    hasContent = false;
+    if (heading) {
+      placeHeading(heading);
+    }
   }
 
   /** Places what fits on the current page, and the rest on as many further pages as it needs. */
-  function placeBlock(block: Block): void {
+  function placeBlock(block: Block, continuedHeading?: Block): void {
     const padding = getPadding(block);
-    let elements = block.elements;
+    let remainingElements = block.elements;
     let offset = y + padding;
     while (true) {
-      const limit = body.bottom - padding - offset;
-      // An element that is taller than a page is placed anyway, so that the loop always ends.
-      const minimumLimit = page.length === 0 ? -findMaximum(elements.map((element) => -getRequiredBottom(element))) : 0;
-      const isPlaced = (element: PageElement): boolean => getRequiredBottom(element) <= Math.max(limit, minimumLimit);
-      const placedElements = elements.filter(isPlaced).map((element) => ({ ...element, y: element.y + offset }));
-      if (block.isFramed && placedElements.length > 0) {
-        const height = findMaximum(placedElements.map((element) => element.y + element.height)) + padding - y;
-        page.push({ kind: "outline", color: "border", radius: 12, x: 0, y, width: body.width, height });
+      // An empty page takes at least one element, however tall, so that the loop always ends.
+      const minimumLimit = hasContent ? -Infinity : findMinimum(remainingElements.map(getRequiredBottom));
+      const limit = Math.max(body.bottom - padding - offset, minimumLimit);
+      const fittingElements = remainingElements.filter((element) => getRequiredBottom(element) <= limit);
+      remainingElements = remainingElements.filter((element) => getRequiredBottom(element) > limit);
+      if (block.isFramed) {
+        const bottom = offset + findMaximum(fittingElements.map((element) => element.y + element.height)) + padding;
+        page.push({ kind: "outline", color: "border", radius: 12, x: 0, y, width: body.width, height: bottom - y });
       }
-      page.push(...placedElements);
-      elements = elements.filter((element) => !isPlaced(element));
+      placeElements(fittingElements, offset);
+      hasContent = true;
       // A closing rule alone does not start a page.
-      if (elements.every((element) => element.kind === "fill")) {
+      if (remainingElements.every((element) => element.kind === "fill")) {
         y = offset + block.bottom + padding;
         return;
       }
-      startPage();
-      offset = y + padding + findMaximum(elements.map((element) => -element.y));
+      startPage(continuedHeading);
+      skipSpaceBefore(block);
+      offset = y + padding - findMinimum(remainingElements.map((element) => element.y));
     }
   }
 
-  blocks.forEach((block, index) => {
-    const previousBlock = blocks[index - 1];
-    const isFitting = y + block.spaceBefore + getRequiredHeight(blocks, index, body) <= body.bottom;
-    if (block.isSeparator && !isFitting) {
-      return;
+  function placeSection({ heading, continuedHeading, blocks }: FlowSection): void {
+    if (heading) {
+      const requiredHeight = heading.spaceBefore + heading.bottom + getRequiredHeight(blocks, 0, body);
+      if (y + requiredHeight > body.bottom) {
+        startPage();
+      }
+      placeHeading(heading);
     }
-    // A heading that opens a page stays with its content even when the content has to be split.
-    const followsOpeningHeading = previousBlock?.keepsWithNext && page.length === previousBlock.elements.length;
-    if (page.length > 0 && (isFitting || followsOpeningHeading)) {
-      y += block.spaceBefore;
-    } else if (page.length > 0) {
-      startPage();
-    }
-    placeBlock(shrinkBlock(block, body.bottom - y));
-  });
+    blocks.forEach((block, index) => {
+      const isFitting = y + getRequiredHeight(blocks, index, body) <= body.bottom;
+      if (!isFitting && block.isSeparator) {
+        return;
+      }
+      if (!isFitting && hasContent) {
+        startPage(continuedHeading);
+      }
+      skipSpaceBefore(block);
+      placeBlock(shrinkBlock(block, body.bottom - y), continuedHeading);
+    });
+  }
+
+  sections.forEach(placeSection);
   return [...pages, page];
 }

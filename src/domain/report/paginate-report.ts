@@ -4,7 +4,7 @@ import { buildDefectBlocks } from "./blocks/defect-blocks";
 import { buildOpeningBlocks } from "./blocks/opening-blocks";
 import { buildPairBlocks, buildPhotoBlocks } from "./blocks/photo-blocks";
 import { buildTableBlocks } from "./blocks/table-blocks";
-import { flowBlocks } from "./flow-blocks";
+import { flowBlocks, type FlowSection } from "./flow-blocks";
 import type { MeasureText } from "./line-breaking";
 import { buildFooter, buildRunningHeader } from "./page-margins";
 import { getBodyArea, PAPER_FORMATS } from "./page-style";
@@ -32,17 +32,21 @@ function buildSectionBlocks(context: LayoutContext, section: ContentSection, pho
 /** Breaks all text into lines and positions everything on fixed-size pages, so that no print engine has to. */
 export function paginateReport(content: ReportContent, measureText: MeasureText): ReportLayout {
   const context = { body: getBodyArea(content.paper), measureText };
-  const blocks = [
-    ...buildOpeningBlocks(context, content),
-    ...content.sections.flatMap((section) => [
-      buildHeadingBlock(context, section.heading),
-      ...buildSectionBlocks(context, section, content.photoSize),
-    ]),
+  const createSection = (heading: string, blocks: Block[]): FlowSection => ({
+    heading: buildHeadingBlock(context, heading),
+    continuedHeading: buildHeadingBlock(context, `${heading} ${content.continuedLabel}`),
+    blocks,
+  });
+  const sections: FlowSection[] = [
+    { blocks: buildOpeningBlocks(context, content) },
+    ...content.sections.map((section) =>
+      createSection(section.heading, buildSectionBlocks(context, section, content.photoSize)),
+    ),
   ];
   if (content.acceptance.isPrinted) {
-    blocks.push(buildHeadingBlock(context, content.acceptance.heading), buildAcceptanceBlock(context, content));
+    sections.push(createSection(content.acceptance.heading, [buildAcceptanceBlock(context, content)]));
   }
-  const bodies = flowBlocks(blocks, context.body);
+  const bodies = flowBlocks(sections, context.body);
   const runningHeader = buildRunningHeader(context, content);
   const pages = bodies.map((body, pageIndex) => ({
     header: pageIndex === 0 ? [] : runningHeader,

@@ -109,6 +109,8 @@ export const reportContentSchema = z.object({
   customerName: z.string().nullable(),
   /** Contains `{page}` and `{pageCount}`. */
   pageNumberTemplate: z.string(),
+  /** Follows a heading that is repeated on a further page. */
+  continuedLabel: z.string(),
   company: z.object({
     name: z.string(),
     addressLines: z.array(z.string()),

@@ -16,7 +16,7 @@ import {
 
 const SIDE_PADDING = 25;
 const PART_GAP = 16;
-const LIST_INDENT = 26;
+const LIST_INDENT = 30;
 const SIGNATURE_HEIGHT = 76;
 const SIGNATURE_GAP = 40;
 /**
@@ -24,6 +24,8 @@ const SIGNATURE_GAP = 40;
  * signing does not change the page count that the customer saw.
  */
 const REMARKS_ALLOWANCE = 116;
+/** The share of a page up to which the signatures and the text around them are never split. */
+const MAX_CLOSING_HEIGHT_RATIO = 0.8;
 
 interface Signatory {
   name: string | null;
@@ -50,7 +52,7 @@ function layoutList(context: LayoutContext, column: Column, items: string[], isN
     const marker = isNumbered ? `${index + 1}.` : "–";
     return ({ x, y, width }) =>
       mergeGroups([
-        layoutParagraphs(context, { x, y, width: 2 * LIST_INDENT }, [{ text: marker, style: "strong" }]),
+        layoutParagraphs(context, { x, y, width: LIST_INDENT }, [{ text: marker, style: "strong" }]),
         layoutParagraphs(context, { x: x + LIST_INDENT, y, width: width - LIST_INDENT }, [{ text, style: "body" }]),
       ]);
   });
@@ -162,7 +164,7 @@ export function buildAcceptanceBlock(context: LayoutContext, content: ReportCont
   const leadingElements = declaration.elements.filter((element) => element.y < lastLineY);
   const lastLine = { ...declaration, elements: declaration.elements.filter((element) => element.y >= lastLineY) };
   const closing = mergeGroups([lastLine, signing]);
-  const canKeepTogether = bottom - lastLineY < context.body.height * 0.8;
+  const canKeepTogether = bottom - lastLineY < context.body.height * MAX_CLOSING_HEIGHT_RATIO;
   return {
     elements: [...leadingElements, ...(canKeepTogether ? keepTogether(closing, bottom) : closing).elements],
     bottom,

@@ -120,5 +120,5 @@ export function buildHeadingBlock(context: LayoutContext, heading: string): Bloc
   const column = { x: 0, y: 0, width: context.body.width };
   const text = layoutParagraphs(context, column, [{ text: heading, style: "heading" }]);
   const rule = createGroup(createRule({ ...column, y: HEADING_HEIGHT - 1 }, "ink"));
-  return { ...mergeGroups([text, rule]), spaceBefore: 26, keepsWithNext: true };
+  return { ...mergeGroups([text, rule]), spaceBefore: 24 };
 }

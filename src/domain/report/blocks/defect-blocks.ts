@@ -14,12 +14,12 @@ import {
   type ElementGroup,
   type LayoutContext,
 } from "./block";
-import { buildPhotoBlocks, layoutPhotoCell } from "./photo-blocks";
+import { buildPhotoBlocks, hasLongNote, layoutPhotoCell } from "./photo-blocks";
 
 const SEVERITY_COLORS: Record<Severity, ColorName> = { low: "muted", medium: "warning", high: "danger" };
 /** The long edge of a defect's only photo, which stands beside its text. A large photo stands below it. */
-const SIDE_PHOTO_EDGES: Partial<Record<PhotoSize, number>> = { small: 170, medium: 250 };
-const MIN_SIDE_CELL_WIDTH = 140;
+const SIDE_PHOTO_EDGES: Partial<Record<PhotoSize, number>> = { small: 170, medium: 226 };
+const MIN_SIDE_CELL_WIDTH = 170;
 const NUMBER_COLUMN_WIDTH = 30;
 const DEFECT_PADDING = 14;
 
@@ -56,11 +56,14 @@ function buildContentBlocks(context: LayoutContext, defect: ContentDefect, photo
   const { width } = context.body;
   const [firstPhoto] = defect.photos;
   const edge = SIDE_PHOTO_EDGES[photoSize];
-  if (firstPhoto && edge && defect.photos.length === 1) {
+  if (firstPhoto && edge && defect.photos.length === 1 && !hasLongNote(context, firstPhoto, MIN_SIDE_CELL_WIDTH)) {
     const size = fitSize(firstPhoto, { width: edge, height: edge });
     const cellWidth = Math.max(size.width, MIN_SIDE_CELL_WIDTH);
     const cell = { x: width - cellWidth, y: 0, width: cellWidth, height: size.height };
-    const groups = [layoutDefectText(context, defect, cell.x - 20), layoutPhotoCell(context, firstPhoto, cell)];
+    const groups = [
+      layoutDefectText(context, defect, cell.x - 20),
+      layoutPhotoCell(context, firstPhoto, firstPhoto.note, cell),
+    ];
     return [{ ...mergeGroups(groups), spaceBefore: DEFECT_PADDING }];
   }
   return [

@@ -1,3 +1,4 @@
+import { breakLines } from "../line-breaking";
 import { TEXT_STYLES } from "../page-style";
 import type { ContentPhoto } from "../report-content";
 import type { Rectangle } from "../report-layout";
@@ -23,8 +24,14 @@ const ROLE_LABEL_HEIGHT = 21;
 /** The space below a photo that its caption and a one-line note take. */
 const CAPTION_HEIGHT = CAPTION_GAP + TEXT_STYLES.caption.lineHeight + TEXT_STYLES.body.lineHeight;
 const NOTE_LINES_KEPT_WITH_PHOTO = 3;
+/** A longer note is set below its row, at the full width. */
+const MAX_NOTE_LINES_IN_CELL = 8;
 /** The share of its height that a row gives up to fit on the current page. */
 const MAX_SHRINK_RATIO = 0.28;
+/** A taller row can always shrink to this height. */
+const MAX_SHRUNK_HEIGHT = 400;
+/** The share of a page that leaves room for a heading and for the note lines that stay with the photo. */
+const MAX_PHOTO_HEIGHT_RATIO = 0.8;
 /** A narrower photo gets a cell of these proportions, so that its caption has room. */
 const MIN_CELL_ASPECT_RATIO = 9 / 16;
 const MAX_CELL_ASPECT_RATIO = 16 / 9;
@@ -54,14 +61,19 @@ function layoutCaption(context: LayoutContext, photo: ContentPhoto, cell: Rectan
 }
 
 /** Centres `photo` in `cell`, uncropped, on a background where it does not fill it, with its caption and note below. */
-export function layoutPhotoCell(context: LayoutContext, photo: ContentPhoto, cell: Rectangle): ElementGroup {
+export function layoutPhotoCell(
+  context: LayoutContext,
+  photo: ContentPhoto,
+  noteText: string | null,
+  cell: Rectangle,
+): ElementGroup {
   const size = fitSize(photo, cell);
   const position = { x: cell.x + (cell.width - size.width) / 2, y: cell.y + (cell.height - size.height) / 2 };
   const isCellFilled = position.x - cell.x < 1 && position.y - cell.y < 1;
   const background = isCellFilled ? [] : [createGroup({ kind: "fill", color: "fill", radius: 6, ...cell })];
   const caption = layoutCaption(context, photo, cell);
   const note = layoutParagraphs(context, { x: cell.x, y: caption.bottom, width: cell.width }, [
-    { text: photo.note, style: "body" },
+    { text: noteText, style: "body" },
   ]);
   const group = mergeGroups([
     ...background,
@@ -88,9 +100,25 @@ function getCellSizes(context: LayoutContext, row: PhotoRow): { widths: number[]
   return { widths: ratios.map(() => width), height: Math.min(width / Math.min(...ratios), row.maxHeight) };
 }
 
-function buildRowBlock(context: LayoutContext, row: PhotoRow): Block {
+export function hasLongNote(context: LayoutContext, photo: ContentPhoto, cellWidth: number): boolean {
+  const lines = breakLines(photo.note ?? "", cellWidth, TEXT_STYLES.body, context.measureText);
+  return lines.length > MAX_NOTE_LINES_IN_CELL;
+}
+
+function buildNoteBlock(context: LayoutContext, { label, note }: ContentPhoto, x: number): Block {
+  const group = layoutParagraphs(context, { x, y: 0, width: context.body.width - x }, [
+    { text: label, style: "strongCaption" },
+    { text: note, style: "body" },
+  ]);
+  return { ...group, spaceBefore: CAPTION_GAP };
+}
+
+function buildRowBlocks(context: LayoutContext, row: PhotoRow): Block[] {
   const { widths, height } = getCellSizes(context, row);
   const y = row.roleLabels ? ROLE_LABEL_HEIGHT : 0;
+  const longNotePhotos = row.photos.filter(
+    (photo, index) => row.columnCount > 1 && hasLongNote(context, photo, widths[index] ?? 0),
+  );
 
   function layoutCells(cellHeight: number): Block {
     let x = row.x;
@@ -98,15 +126,17 @@ function buildRowBlock(context: LayoutContext, row: PhotoRow): Block {
       const cell = { x, y, width: widths[index] ?? 0, height: cellHeight };
       x += cell.width + CELL_GAP;
       const roleLabel = { text: row.roleLabels?.[index] ?? null, style: "label" } as const;
-      return [layoutParagraphs(context, { ...cell, y: 0 }, [roleLabel]), layoutPhotoCell(context, photo, cell)];
+      const note = longNotePhotos.includes(photo) ? null : photo.note;
+      return [layoutParagraphs(context, { ...cell, y: 0 }, [roleLabel]), layoutPhotoCell(context, photo, note, cell)];
     });
     return { ...mergeGroups(groups), spaceBefore: ROW_GAP };
   }
 
-  return {
-    ...layoutCells(height),
-    shrink: { maxReduction: height * MAX_SHRINK_RATIO, reduceHeight: (reduction) => layoutCells(height - reduction) },
+  const shrink = {
+    maxReduction: Math.max(height * MAX_SHRINK_RATIO, height - MAX_SHRUNK_HEIGHT),
+    reduceHeight: (reduction: number) => layoutCells(height - reduction),
   };
+  return [{ ...layoutCells(height), shrink }, ...longNotePhotos.map((photo) => buildNoteBlock(context, photo, row.x))];
 }
 
 /** Returns the photo height at which `rowCount` rows, with one-line notes, fill a page below a heading. */
@@ -130,12 +160,11 @@ export function buildPhotoBlocks(
   const blocks: Block[] = [];
   for (let index = 0; index < photos.length; index += columnCount) {
     const rowPhotos = photos.slice(index, index + columnCount);
-    // The upper limit leaves room for a heading and for the note lines that stay with the photo.
     const maxHeight = Math.min(
       getMaxPhotoHeight(context, getRowsPerPage(rowPhotos, photoSize)),
-      context.body.height * 0.8,
+      context.body.height * MAX_PHOTO_HEIGHT_RATIO,
     );
-    blocks.push(buildRowBlock(context, { photos: rowPhotos, columnCount, x, maxHeight }));
+    blocks.push(...buildRowBlocks(context, { photos: rowPhotos, columnCount, x, maxHeight }));
   }
   return blocks;
 }
@@ -143,5 +172,5 @@ export function buildPhotoBlocks(
 /** A pair is two across at every photo size. */
 export function buildPairBlocks(context: LayoutContext, pairs: ContentPhoto[][], roleLabels: string[]): Block[] {
   const maxHeight = getMaxPhotoHeight(context, 2) - ROLE_LABEL_HEIGHT;
-  return pairs.map((photos) => buildRowBlock(context, { photos, columnCount: 2, x: 0, maxHeight, roleLabels }));
+  return pairs.flatMap((photos) => buildRowBlocks(context, { photos, columnCount: 2, x: 0, maxHeight, roleLabels }));
 }

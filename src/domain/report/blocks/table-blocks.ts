@@ -42,14 +42,15 @@ function layoutRow(context: LayoutContext, row: ContentTableRow, style: Paragrap
     groups.push(createGroup({ kind: "checkmark", isDone: row.isDone, x: 1, y: y + 2, ...size }));
   }
   const cells = mergeGroups(groups);
-  const rule = createGroup(createRule({ x: 0, y: cells.bottom + ROW_PADDING, width }, "border"));
+  const rule = createGroup(createRule({ x: 0, y: cells.bottom + ROW_PADDING - 1, width }, "border"));
   return { ...mergeGroups([cells, rule]), spaceBefore: 0 };
 }
 
+/** Neither the first nor the last row stands alone on a page. */
 export function buildTableBlocks(context: LayoutContext, rows: ContentTableRow[], total?: ContentTableRow): Block[] {
-  const blocks = rows.map((row, index) => ({
-    ...layoutRow(context, row, "body"),
-    keepsWithNext: total !== undefined && index === rows.length - 1,
-  }));
-  return total ? [...blocks, layoutRow(context, total, "strong")] : blocks;
+  const blocks = rows.map((row) => layoutRow(context, row, "body"));
+  if (total) {
+    blocks.push(layoutRow(context, total, "strong"));
+  }
+  return blocks.map((block, index) => ({ ...block, keepsWithNext: index === 0 || index === blocks.length - 2 }));
 }

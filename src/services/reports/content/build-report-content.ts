@@ -103,6 +103,7 @@ export function buildReportContent(
     date: locale.formatLongDate(issuedAt),
     customerName: source.customer?.name ?? null,
     pageNumberTemplate: t("pageNumber", { page: "{page}", pageCount: "{pageCount}" }),
+    continuedLabel: t("continued"),
     company: buildCompany(source.company, locale),
     facts: buildFacts(source, locale),
     tiles: buildTiles(source, options, sections, locale),
