@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { COMPANY_LIMITS, getCompanyFieldErrors, toCompanyFields, type CompanyFields } from "@/domain/company-profile";
 import { UserError } from "@/domain/errors";
@@ -12,7 +12,11 @@ import { useAppMutation } from "./use-app-mutation";
 import { useErrorMessage } from "./use-language";
 import { useServiceContext } from "./use-services";
 
+type FieldName = keyof CompanyFields;
+type FocusableInput = { focus: () => void } | null;
+
 interface FieldProps {
+  ref: (input: FocusableInput) => void;
   label: string;
   value: string;
   error: string | null;
@@ -20,7 +24,8 @@ interface FieldProps {
 }
 
 export interface CompanyForm {
-  getFieldProps: (name: keyof CompanyFields) => FieldProps;
+  getFieldProps: (name: FieldName) => FieldProps;
+  focusField: (name: FieldName) => void;
   logoUri: string | null;
   signatureUri: string | null;
   isDirty: boolean;
@@ -30,8 +35,8 @@ export interface CompanyForm {
   removeLogo: () => void;
   setSignature: (strokes: SignatureStroke[]) => void;
   removeSignature: () => void;
-  /** Returns the first invalid field, or null when the save has started. */
-  submit: () => keyof CompanyFields | null;
+  /** Saves, or shows the errors and focuses the first invalid field. */
+  submit: () => void;
 }
 
 /** Holds unsaved edits on top of `company`. Nothing is stored before `submit`. */
@@ -39,6 +44,7 @@ export function useCompanyForm(company: Company, onSaved?: () => void): CompanyF
   const context = useServiceContext();
   const { t } = useTranslation("settings");
   const getErrorMessage = useErrorMessage();
+  const inputs = useRef<Partial<Record<FieldName, FocusableInput>>>({});
   const [editedFields, setEditedFields] = useState<Partial<CompanyFields>>({});
   const [logo, setLogo] = useState<CompanyChanges["logo"]>();
   const [signature, setSignature] = useState<CompanyChanges["signature"]>();
@@ -69,10 +75,16 @@ export function useCompanyForm(company: Company, onSaved?: () => void): CompanyF
     return editedImage && editedImage.uri;
   }
 
+  function focusField(name: FieldName): void {
+    inputs.current[name]?.focus();
+  }
+
   return {
+    focusField,
     getFieldProps(name) {
       const errorKey = wasSubmitted ? errors[name] : undefined;
       return {
+        ref: (input) => void (inputs.current[name] = input),
         label: t(`company.fields.${name}`),
         value: fields[name],
         error: errorKey ? getErrorMessage(new UserError(errorKey, COMPANY_LIMITS)) : null,
@@ -89,11 +101,12 @@ export function useCompanyForm(company: Company, onSaved?: () => void): CompanyF
     removeSignature: () => setSignature(null),
     submit() {
       setWasSubmitted(true);
-      const [invalidField] = Object.keys(errors) as (keyof CompanyFields)[];
-      if (!invalidField) {
+      const [invalidField] = Object.keys(errors) as FieldName[];
+      if (invalidField) {
+        focusField(invalidField);
+      } else {
         saveMutation.mutate();
       }
-      return invalidField ?? null;
     },
   };
 }

@@ -35,9 +35,12 @@ function PurchaseContent({ hasSignedReport, isLocked }: PurchaseScreenProps & { 
   const { t } = useTranslation(["purchase", "common"]);
   const purchase = usePurchase(isLocked);
   const { outcome } = purchase;
-  const [wasLockedOnOpen] = useState(isLocked);
+  const [wasLocked, setWasLocked] = useState(isLocked);
+  if (isLocked && !wasLocked) {
+    setWasLocked(true);
+  }
   // Follows the stored entitlement, because a pending payment completes outside any call from this screen.
-  const hasJustUnlocked = wasLockedOnOpen && !isLocked && purchase.runningAction === null;
+  const hasJustUnlocked = wasLocked && !isLocked && purchase.runningAction === null;
 
   const leaveScreen = useEffectEvent(() => {
     showToast({ message: t(`unlocked.${outcome && isUnlockOutcome(outcome) ? outcome : "purchased"}`) });

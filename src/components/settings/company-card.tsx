@@ -27,7 +27,7 @@ export function CompanyCard({ company }: { company: Company }): ReactElement {
         <CompanyImage
           fileUri={getStoredFileUri(context, company.logoPath)}
           alt=""
-          className={cn("h-[52px] rounded-xl p-1", isLogoWide ? "w-20" : "w-[52px]")}
+          className={cn("h-[52px] rounded-xl", isLogoWide ? "w-20 p-1" : "w-[52px] p-0.5")}
         />
       ) : (
         <View className="size-[52px] items-center justify-center rounded-xl border-continuous bg-primary-tint">

@@ -1,8 +1,8 @@
-import type { ComponentProps, ReactElement, Ref } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { CompanyFields } from "@/domain/company-profile";
 import type { CompanyForm } from "@/hooks/use-company-form";
-import { TextField, type TextInputHandle } from "../ui/text-field";
+import { TextField } from "../ui/text-field";
 
 const INPUT_PROPS: Record<keyof CompanyFields, Partial<ComponentProps<typeof TextField>>> = {
   name: { autoCapitalize: "words", autoComplete: "organization" },
@@ -16,21 +16,19 @@ const INPUT_PROPS: Record<keyof CompanyFields, Partial<ComponentProps<typeof Tex
 interface CompanyFieldProps {
   form: CompanyForm;
   name: keyof CompanyFields;
-  ref?: Ref<TextInputHandle>;
-  /** Focuses the next field. Without it, the return key keeps its default action. */
-  onNext?: () => void;
+  /** The field that the return key focuses. */
+  nextName?: keyof CompanyFields;
 }
 
-export function CompanyField({ form, name, ref, onNext }: CompanyFieldProps): ReactElement {
-  const { t } = useTranslation();
+export function CompanyField({ form, name, nextName }: CompanyFieldProps): ReactElement {
+  const { t } = useTranslation(["settings", "common"]);
   return (
     <TextField
-      ref={ref}
       autoCorrect={false}
-      placeholder={name === "name" ? undefined : t("optional")}
-      returnKeyType={onNext && "next"}
-      submitBehavior={onNext && "submit"}
-      onSubmitEditing={onNext}
+      placeholder={t(name === "name" ? "company.namePlaceholder" : "common:optional")}
+      returnKeyType={nextName && "next"}
+      submitBehavior={nextName && "submit"}
+      onSubmitEditing={nextName && (() => form.focusField(nextName))}
       {...INPUT_PROPS[name]}
       {...form.getFieldProps(name)}
     />

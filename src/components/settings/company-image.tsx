@@ -21,7 +21,7 @@ export function CompanyImage({ fileUri, alt, className }: CompanyImageProps): Re
     gcTime: 0,
   });
   return (
-    <View className={cn("overflow-hidden border border-border border-continuous bg-white", className)}>
+    <View className={cn("overflow-hidden border border-border bg-white", className)}>
       {!!uri && <Image source={{ uri }} alt={alt} contentFit="contain" cachePolicy="memory" style={{ flex: 1 }} />}
     </View>
   );

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from "expo-router";
-import { useRef, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Company } from "@/domain/settings";
@@ -16,7 +16,6 @@ import { ConfirmSheet } from "../ui/confirm-sheet";
 import { IconTile } from "../ui/icon";
 import { Row } from "../ui/row";
 import { Sheet } from "../ui/sheet";
-import type { TextInputHandle } from "../ui/text-field";
 import { useDeferredAction } from "../ui/use-deferred-action";
 import { CompanyField } from "./company-field";
 import { CompanyImage } from "./company-image";
@@ -26,8 +25,6 @@ function CompanyPromptSheet({ company, isDue }: { company: Company; isDue: boole
   const context = useServiceContext();
   const isFocused = useIsFocused();
   const form = useCompanyForm(company);
-  const phoneInput = useRef<TextInputHandle>(null);
-  const emailInput = useRef<TextInputHandle>(null);
   const [isSkipped, setIsSkipped] = useState(false);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -55,7 +52,7 @@ function CompanyPromptSheet({ company, isDue }: { company: Company; isDue: boole
       onClosed={onClosed}
       footer={
         <>
-          <Button label={t("common:actions.save")} isLoading={form.isBusy} onPress={() => void form.submit()} />
+          <Button label={t("common:actions.save")} isLoading={form.isBusy} onPress={form.submit} />
           <View className="flex-row flex-wrap justify-between gap-x-5 px-1.5">
             <TextButton
               label={t("prompt.restore")}
@@ -68,9 +65,9 @@ function CompanyPromptSheet({ company, isDue }: { company: Company; isDue: boole
       }
     >
       <RowGroup>
-        <CompanyField form={form} name="name" onNext={() => phoneInput.current?.focus()} />
-        <CompanyField form={form} name="phone" ref={phoneInput} onNext={() => emailInput.current?.focus()} />
-        <CompanyField form={form} name="email" ref={emailInput} />
+        <CompanyField form={form} name="name" nextName="phone" />
+        <CompanyField form={form} name="phone" nextName="email" />
+        <CompanyField form={form} name="email" />
         <Row
           title={t(form.logoUri ? "company.changeLogo" : "company.addLogo")}
           titleTone="primary"

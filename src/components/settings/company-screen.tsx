@@ -1,7 +1,6 @@
 import { usePreventRemove } from "expo-router";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { CompanyFields } from "@/domain/company-profile";
 import type { Company } from "@/domain/settings";
 import { navigateBack } from "@/hooks/navigation";
 import { useCompany } from "@/hooks/use-company";
@@ -15,16 +14,12 @@ import { BottomBar, Screen, ScreenScrollView } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
 import { SectionHeader } from "../ui/section-header";
 import { Text } from "../ui/text";
-import type { TextInputHandle } from "../ui/text-field";
 import { CompanyField } from "./company-field";
 import { CompanyImageField } from "./company-image-field";
 import { SignatureSheet } from "./signature-sheet";
 
-type FieldName = keyof CompanyFields;
-
 function CompanyEditor({ company }: { company: Company }): ReactElement {
   const { t } = useTranslation(["settings", "common"]);
-  const inputs = useRef<Partial<Record<FieldName, TextInputHandle | null>>>({});
   const [isSigning, setIsSigning] = useState(false);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -40,23 +35,6 @@ function CompanyEditor({ company }: { company: Company }): ReactElement {
       navigateBack();
     }
   }, [isLeaving]);
-
-  function focusField(name: FieldName | null): void {
-    if (name) {
-      inputs.current[name]?.focus();
-    }
-  }
-
-  function renderField(name: FieldName, nextName?: FieldName): ReactElement {
-    return (
-      <CompanyField
-        form={form}
-        name={name}
-        ref={(input) => void (inputs.current[name] = input)}
-        onNext={nextName && (() => focusField(nextName))}
-      />
-    );
-  }
 
   return (
     <Screen>
@@ -77,18 +55,18 @@ function CompanyEditor({ company }: { company: Company }): ReactElement {
           />
         </Card>
         <RowGroup>
-          {renderField("name", "address")}
-          {renderField("address")}
-          {renderField("taxId", "phone")}
-          {renderField("phone", "email")}
-          {renderField("email", "contractorName")}
+          <CompanyField form={form} name="name" nextName="address" />
+          <CompanyField form={form} name="address" />
+          <CompanyField form={form} name="taxId" nextName="phone" />
+          <CompanyField form={form} name="phone" nextName="email" />
+          <CompanyField form={form} name="email" nextName="contractorName" />
         </RowGroup>
         <Text variant="caption" tone="muted" className="-mt-1 px-1">
           {t("company.hint")}
         </Text>
         <SectionHeader title={t("company.contractor")} />
         <RowGroup>
-          {renderField("contractorName")}
+          <CompanyField form={form} name="contractorName" />
           <CompanyImageField
             fileUri={form.signatureUri}
             icon="create"
@@ -107,7 +85,7 @@ function CompanyEditor({ company }: { company: Company }): ReactElement {
         </Text>
       </ScreenScrollView>
       <BottomBar>
-        <Button label={t("common:actions.save")} isLoading={form.isBusy} onPress={() => focusField(form.submit())} />
+        <Button label={t("common:actions.save")} isLoading={form.isBusy} onPress={form.submit} />
       </BottomBar>
       <SignatureSheet isOpen={isSigning} onConfirm={form.setSignature} onClose={() => setIsSigning(false)} />
       <ConfirmSheet

@@ -1,22 +1,19 @@
 import { FlashList } from "@shopify/flash-list";
-import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { unwrapParagraphs, type LicenceCatalogue, type LicenceEntry } from "@/domain/licences";
+import catalogue from "../../../assets/licences.json";
 import { GroupedCell } from "../ui/card";
-import { QueryScreen } from "../ui/query-screen";
 import { Row } from "../ui/row";
 import { Screen } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
 import { Sheet } from "../ui/sheet";
 import { Text } from "../ui/text";
 
-async function loadCatalogue(): Promise<LicenceCatalogue> {
-  return (await import("../../../assets/licences.json")).default;
-}
+const { entries, texts }: LicenceCatalogue = catalogue;
 
-function LicenceList({ entries, texts }: LicenceCatalogue): ReactElement {
+export function LicencesScreen(): ReactElement {
   const { t } = useTranslation("settings");
   const insets = useSafeAreaInsets();
   const [openEntry, setOpenEntry] = useState<LicenceEntry | null>(null);
@@ -50,9 +47,4 @@ function LicenceList({ entries, texts }: LicenceCatalogue): ReactElement {
       </Sheet>
     </Screen>
   );
-}
-
-export function LicencesScreen(): ReactElement {
-  const catalogueQuery = useQuery({ queryKey: ["licences"], queryFn: loadCatalogue, gcTime: 0 });
-  return <QueryScreen query={catalogueQuery}>{(catalogue) => <LicenceList {...catalogue} />}</QueryScreen>;
 }
