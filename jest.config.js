@@ -21,6 +21,11 @@ const TRANSFORMED_PACKAGES = [
 
 const ADAPTER_TESTS = "<rootDir>/src/device/native/";
 
+/** Metro handles `import()` itself, so Expo's preset leaves it for Jest, which needs `require()`. */
+function createBabelTransform(caller) {
+  return ["babel-jest", { caller: { name: "metro", ...caller }, plugins: ["@babel/plugin-transform-dynamic-import"] }];
+}
+
 /** Domain, database and service tests (`*.test.ts`) run in plain Node. */
 const nodeProject = {
   displayName: "node",
@@ -28,7 +33,7 @@ const nodeProject = {
   testMatch: ["<rootDir>/{src,dev,tests}/**/*.test.ts"],
   testPathIgnorePatterns: ["/node_modules/", ADAPTER_TESTS],
   moduleNameMapper: ALIASES,
-  transform: { "\\.[jt]s$": ["babel-jest", { caller: { name: "metro", platform: "ios", isServer: true } }] },
+  transform: { "\\.[jt]s$": createBabelTransform({ platform: "ios", isServer: true }) },
   transformIgnorePatterns: ["/node_modules/(?!nanoid/)"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/jest/setup-devices.ts"],
 };
@@ -48,10 +53,7 @@ function createPlatformProject(platform) {
     transform: {
       ...preset.transform,
       // The React Compiler is on, as in the app's bundles.
-      "\\.[jt]sx?$": [
-        "babel-jest",
-        { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } },
-      ],
+      "\\.[jt]sx?$": createBabelTransform({ bundler: "metro", platform, supportsReactCompiler: true }),
       "\\.css$": "<rootDir>/tests/support/jest/css-transformer.js",
     },
     transformIgnorePatterns: [

@@ -1,7 +1,7 @@
 import { readdir } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
-import { FILE_DIRECTORIES } from "@/services/storage/data-directory";
+import { FILE_DIRECTORIES } from "@/domain/stored-path";
 import { openContext } from "@dev/node/node-context";
 import { createTestContext, restartContext } from "./test-context";
 

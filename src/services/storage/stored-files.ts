@@ -1,8 +1,8 @@
 import { cancelFileDeletions, listDeletablePaths, scheduleFileDeletions } from "@/db/pending-file-deletions";
+import type { FileDirectory } from "@/domain/stored-path";
 import { createId } from "../create-id";
 import { deletePhotoCopies } from "../photos/photo-copies-directory";
 import type { ServiceContext } from "../service-context";
-import type { FileDirectory } from "./data-directory";
 
 export function getStoredFileUri(context: ServiceContext, path: string): string {
   return `${context.dataDirectory}/${path}`;
