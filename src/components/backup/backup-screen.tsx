@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useBackupStatus } from "@/hooks/use-backup";
+import { useBackupStatus, useDataCounts } from "@/hooks/use-backup";
 import { useIsLocked } from "@/hooks/use-entitlement";
 import { useFormatter } from "@/hooks/use-language";
 import type { BackupStatus } from "@/services/backup/backup-status";
@@ -13,6 +13,7 @@ import { Row } from "../ui/row";
 import { BottomBar, Screen, ScreenScrollView } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
 import { SectionHeader } from "../ui/section-header";
+import { CountTable } from "./count-table";
 import { Hero } from "./hero";
 
 function StatusHero({ status: { lastBackupAt, hasNewerWork } }: { status: BackupStatus }): ReactElement {
@@ -34,6 +35,7 @@ function StatusHero({ status: { lastBackupAt, hasNewerWork } }: { status: Backup
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation("backup");
   const statusQuery = useBackupStatus();
+  const { data: counts } = useDataCounts();
   const isLocked = useIsLocked();
 
   return (
@@ -52,7 +54,7 @@ export function BackupScreen(): ReactElement {
             <SectionHeader title={t("overview.fromFile")} />
             <RowGroup>
               <Row
-                icon="refresh"
+                icon="arrow-undo"
                 iconTone="success"
                 title={t("open.backup.title")}
                 subtitle={t("overview.restoreHint")}
@@ -66,6 +68,8 @@ export function BackupScreen(): ReactElement {
                 onPress={() => router.navigate("/backup/import-package")}
               />
             </RowGroup>
+            <SectionHeader title={t("overview.onPhone")} />
+            <CountTable columns={[{ title: t("restore.onPhone"), counts }]} />
           </ScreenScrollView>
           <BottomBar>
             <Button

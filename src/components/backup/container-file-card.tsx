@@ -8,7 +8,12 @@ export function ContainerFileCard({ file }: { file: ContainerFile }): ReactEleme
   const { formatByteLength } = useFormatter();
   return (
     <Card className="py-1">
-      <Row icon="document-lock" iconTone="success" title={file.fileName} subtitle={formatByteLength(file.byteLength)} />
+      <Row
+        icon="document-lock"
+        iconTone="success"
+        title={file.fileName.replace(/\.jobseal$/, "")}
+        subtitle={`.jobseal · ${formatByteLength(file.byteLength)}`}
+      />
     </Card>
   );
 }

@@ -49,7 +49,7 @@ export function CreateForm({ jobId, task }: CreateFormProps): ReactElement {
       jobs: t("common:counts.jobs", { count: jobCount }),
       photos: t("common:counts.photos", { count: photoCount }),
       reports: t("common:counts.reports", { count: reportCount }),
-      size: formatByteLength(byteLength),
+      size: formatByteLength(byteLength).replace(" ", "\u00a0"),
     });
   }
 

@@ -9,15 +9,16 @@ import { Button } from "../ui/button";
 import { ScreenScrollView } from "../ui/screen";
 import { CountTable } from "./count-table";
 import { Hero } from "./hero";
-import { TaskBar } from "./task-bar";
+import { ReadTaskBar } from "./task-bar";
 
 interface ImportStepProps {
   container: OpenedContainer;
   /** The user set out to restore a backup. */
   isUnexpected: boolean;
+  onChooseAnother: () => void;
 }
 
-export function ImportStep({ container, isUnexpected }: ImportStepProps): ReactElement {
+export function ImportStep({ container, isUnexpected, onChooseAnother }: ImportStepProps): ReactElement {
   const { t } = useTranslation("backup");
   const { formatDateTime } = useFormatter();
   const task = usePackageImport(container);
@@ -48,9 +49,9 @@ export function ImportStep({ container, isUnexpected }: ImportStepProps): ReactE
           message={t("import.safeMessage")}
         />
       </ScreenScrollView>
-      <TaskBar task={task} direction="read">
+      <ReadTaskBar task={task} onChooseAnother={onChooseAnother}>
         <Button label={t("import.action")} onPress={() => task.start()} />
-      </TaskBar>
+      </ReadTaskBar>
     </>
   );
 }

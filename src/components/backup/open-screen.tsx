@@ -20,7 +20,13 @@ function CurrentStep({ picked, expectedKind }: OpenScreenProps & { picked: Picke
   const { file, container } = picked;
   if (container) {
     const Step = container.manifest.kind === "backup" ? RestoreStep : ImportStep;
-    return <Step container={container} isUnexpected={container.manifest.kind !== expectedKind} />;
+    return (
+      <Step
+        container={container}
+        isUnexpected={container.manifest.kind !== expectedKind}
+        onChooseAnother={picked.pick}
+      />
+    );
   }
   if (file) {
     return <PasswordStep file={file} onOpened={picked.setContainer} onChooseAnother={picked.pick} />;
@@ -28,7 +34,7 @@ function CurrentStep({ picked, expectedKind }: OpenScreenProps & { picked: Picke
   return (
     <>
       <EmptyState
-        icon={expectedKind === "backup" ? "refresh" : "download"}
+        icon={expectedKind === "backup" ? "arrow-undo" : "download"}
         tone="success"
         title={t(`open.${expectedKind}.heading`)}
         message={t(`open.${expectedKind}.message`)}

@@ -17,7 +17,7 @@ function FileStep({ picked, file }: { picked: PickedContainer; file: ContainerFi
     return <PasswordStep file={file} onOpened={picked.setContainer} onChooseAnother={picked.pick} />;
   }
   if (picked.container.manifest.kind === "backup") {
-    return <RestoreStep container={picked.container} isUnexpected={false} />;
+    return <RestoreStep container={picked.container} isUnexpected={false} onChooseAnother={picked.pick} />;
   }
   return (
     <>

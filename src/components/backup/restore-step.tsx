@@ -11,12 +11,13 @@ import { ConfirmSheet } from "../ui/confirm-sheet";
 import { ScreenScrollView } from "../ui/screen";
 import { CountTable } from "./count-table";
 import { Hero } from "./hero";
-import { TaskBar } from "./task-bar";
+import { ReadTaskBar } from "./task-bar";
 
 interface RestoreStepProps {
   container: OpenedContainer;
   /** The user set out to import a package. */
   isUnexpected: boolean;
+  onChooseAnother: () => void;
 }
 
 function CountComparison({ backupCounts }: { backupCounts: DataCounts }): ReactElement {
@@ -32,7 +33,7 @@ function CountComparison({ backupCounts }: { backupCounts: DataCounts }): ReactE
   );
 }
 
-export function RestoreStep({ container, isUnexpected }: RestoreStepProps): ReactElement {
+export function RestoreStep({ container, isUnexpected, onChooseAnother }: RestoreStepProps): ReactElement {
   const { t } = useTranslation("backup");
   const { formatDateTime } = useFormatter();
   const hasOpenData = useOptionalServiceContext() !== null;
@@ -64,9 +65,9 @@ export function RestoreStep({ container, isUnexpected }: RestoreStepProps): Reac
         )}
         <Banner tone="warning" icon="warning" title={t("restore.replaceTitle")} message={t("restore.replaceMessage")} />
       </ScreenScrollView>
-      <TaskBar task={task} direction="read">
+      <ReadTaskBar task={task} onChooseAnother={onChooseAnother}>
         <Button label={t("restore.action")} onPress={() => setIsConfirming(true)} />
-      </TaskBar>
+      </ReadTaskBar>
       <ConfirmSheet
         isOpen={isConfirming}
         title={t("restore.confirmTitle")}

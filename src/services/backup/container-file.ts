@@ -1,6 +1,7 @@
 import type { HeadlessDeviceServices } from "@/device/device-services";
 import { decodeHeader, HEADER_BYTE_LENGTH } from "@/domain/backup/container-format";
 import { UserError } from "@/domain/errors";
+import { deleteAbandonedDataDirectories } from "../storage/data-directory";
 import { createTemporaryFileUri } from "../storage/temporary-files";
 import { assertFreeSpace } from "./free-space";
 
@@ -38,6 +39,8 @@ export async function pickContainerFile(device: HeadlessDeviceServices): Promise
   if (!document) {
     return null;
   }
+  // A start-up that ends on the recovery screen deletes nothing, so an interrupted restore may still occupy the space.
+  await deleteAbandonedDataDirectories(device.files);
   await assertFreeSpace(device.files, document.byteLength ?? 0);
   const uri = await createTemporaryFileUri(device, "picked.jobseal");
   try {

@@ -16,12 +16,12 @@ const YIELD_INTERVAL_MS = 100;
 
 export function createCheckpoint({ signal, onProgress }: ContainerTaskOptions): Checkpoint {
   let lastYieldTime = performance.now();
-  let reportedPhase: ContainerProgress["phase"] | undefined;
-  return async (progress) => {
-    const isNewPhase = progress !== undefined && progress.phase !== reportedPhase;
+  let latestProgress: ContainerProgress | undefined;
+  return async (progress = latestProgress) => {
+    const isNewPhase = progress?.phase !== latestProgress?.phase;
+    latestProgress = progress;
     if (isNewPhase || performance.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
       if (progress) {
-        reportedPhase = progress.phase;
         onProgress?.(progress);
       }
       await yieldToEventLoop();

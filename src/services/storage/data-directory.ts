@@ -79,6 +79,15 @@ export async function commitDataDirectory({ device, dataDirectory }: ServiceCont
   await device.files.syncFile(markerUri);
 }
 
+/** Deletes the staging directories that a kill left above the current one. It needs no open database. */
+export async function deleteAbandonedDataDirectories(files: FileStore): Promise<void> {
+  const currentUri = await findCurrentDataDirectory(files);
+  const uris = (await listDirectoryIndexes(files)).map((index) => getDirectoryUri(files, index));
+  for (const uri of currentUri === null ? [] : uris.slice(0, uris.indexOf(currentUri))) {
+    await files.deleteDirectory(uri);
+  }
+}
+
 /** Deletes superseded and abandoned data directories. Call it only after the database of `context` has opened. */
 export async function deleteOtherDataDirectories({ device, dataDirectory }: ServiceContext): Promise<void> {
   for (const index of await listDirectoryIndexes(device.files)) {
