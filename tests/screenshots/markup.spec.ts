@@ -60,7 +60,7 @@ test("viewer and markup", async ({ preview, page }) => {
   await saveScreenshot("markup-menu");
 });
 
-test("paired and missing photos", async ({ preview, page }) => {
+test("a pair, a failed save and a missing file", async ({ preview, page }) => {
   const { t, press, saveScreenshot } = preview;
   await openPhoto(preview, 1);
   await saveScreenshot("markup-paired");
@@ -76,4 +76,22 @@ test("paired and missing photos", async ({ preview, page }) => {
   await press(t("markup:nextPhoto"));
   await press(t("markup:nextPhoto"));
   await saveScreenshot("markup-missing-file");
+
+  // The preview's SQLite runs in a worker.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message, ...rest) {
+      if (String(message?.data?.source).startsWith("UPDATE photos")) {
+        throw new Error("database or disk is full");
+      }
+      postMessage.call(this, message, ...rest);
+    };
+  });
+  await press(t("markup:previousPhoto"));
+  await preview.enterText(t("markup:note.label"), "Flue sealed and tested.");
+  await preview.getText(t("markup:saveFailed.title")).waitFor();
+  await saveScreenshot("markup-save-failed");
+
+  await press(t("common:actions.back"));
+  await saveScreenshot("markup-discard");
 });

@@ -42,7 +42,7 @@ export function PhotoMenu({ photo, pair, photoNumber, isPhotoAvailable, edits }:
 
   const pairItems: MenuItem[] = pair
     ? [
-        { label: t("photos:actions.viewPair"), icon: "git-compare", onPress: () => openPairScreen(jobId, pair.pairId) },
+        { label: t("photos:actions.viewPair"), icon: "eye", onPress: () => openPairScreen(jobId, pair.pairId) },
         {
           label: t("photos:actions.swap"),
           icon: "swap-horizontal",

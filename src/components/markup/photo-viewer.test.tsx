@@ -295,6 +295,15 @@ describe("the menu", () => {
     await expectStored({ pairRole: "before" });
   });
 
+  test("opens a new defect in the job editor", async () => {
+    await openViewer();
+
+    await press("More");
+    await press(/Create defect/);
+
+    expect(await screen.findByLabelText("Description")).toBeOnTheScreen();
+  });
+
   test("deletes the photo and shows the next one", async () => {
     const { context, secondPhoto } = await openViewer();
 

@@ -83,7 +83,7 @@ export function PhotoViewer({ photos, photo, font, onIndexChange }: PhotoViewerP
           {editor.activity === "markDeleted" && <MarkDeletedNotice editor={editor} />}
           {pairId && pairRole && editor.tool === null && (
             <PillButton
-              icon="git-compare"
+              icon="link"
               label={t(`common:pairRole.${pairRole}`)}
               accessibilityHint={t("photos:actions.viewPair")}
               onPress={() => openPairScreen(jobId, pairId)}

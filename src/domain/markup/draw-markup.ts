@@ -15,7 +15,7 @@ export const MARKUP_PALETTE: Record<MarkupColor, { ink: string; text: string }> 
 };
 
 // Lengths are in canvas units; see `getCanvasSize`.
-export const LINE_WIDTH = 9;
+export const LINE_WIDTH = 10;
 const OUTLINE_WIDTH = 2;
 const OUTLINE_COLOR = "rgba(0, 0, 0, 0.55)";
 const ARROW_HEAD_LENGTH = 52;

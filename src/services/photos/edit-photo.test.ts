@@ -65,6 +65,18 @@ describe("the edit saver", () => {
     expect((await getPhoto(context.database, photo.id)).markup).toEqual([ARROW]);
   });
 
+  test("saves a note even when oversized markup is refused", async () => {
+    const context = await createTestContext();
+    const photo = await createJobPhoto(context);
+    const saver = createPhotoEditSaver(context);
+    saver.stageMarkup(photo.id, [{ type: "freehand", color: "red", points: Array(60_000).fill(ARROW.end) }]);
+    saver.stageNote(photo.id, "Leak");
+
+    await expect(saver.saveEdits()).rejects.toThrow("tooManyMarks");
+
+    expect(await getPhoto(context.database, photo.id)).toMatchObject({ note: "Leak", markup: [] });
+  });
+
   test("keeps an edit that is staged during a write", async () => {
     const context = await createTestContext();
     const photo = await createJobPhoto(context);

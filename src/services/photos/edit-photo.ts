@@ -1,25 +1,27 @@
 import { recordJobEvent } from "@/db/jobs";
 import { getPhoto, updatePhoto } from "@/db/photos";
+import { UserError } from "@/domain/errors";
 import { markupShapeSchema, type MarkupShape } from "@/domain/markup";
 import type { Photo } from "@/domain/photo";
 import type { ServiceContext } from "../service-context";
-import { deleteOutdatedPhotoCopies } from "./photo-copies";
 
-/** Returns the changed photo, or null when the photo is deleted or already has `value`. */
+/** About 40,000 freehand samples. It keeps the row well below the size that a backup accepts. */
+const MAX_MARKUP_JSON_LENGTH = 1_000_000;
+
+/** Does nothing when the photo is deleted or already has `value`. */
 function setPhotoField<Field extends "note" | "markup">(
   context: ServiceContext,
   photoId: string,
   field: Field,
   value: Photo[Field],
-): Promise<Photo | null> {
+): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const photo = await getPhoto(transaction, photoId);
     if (!photo || JSON.stringify(photo[field]) === JSON.stringify(value)) {
-      return null;
+      return;
     }
     await updatePhoto(transaction, photoId, { [field]: value });
     await recordJobEvent(transaction, photo.jobId, "contentChanged");
-    return { ...photo, [field]: value };
   });
 }
 
@@ -31,9 +33,8 @@ export async function setPhotoNote(context: ServiceContext, photoId: string, not
 /** Replaces the photo's shapes. The stored image file is never written. */
 export async function setPhotoMarkup(context: ServiceContext, photoId: string, markup: MarkupShape[]): Promise<void> {
   const shapes = markup.map((shape) => markupShapeSchema.parse(shape));
-  const changedPhoto = await setPhotoField(context, photoId, "markup", shapes);
-  if (changedPhoto) {
-    // The markup is already committed; an outdated copy only takes space until the next edit.
-    await deleteOutdatedPhotoCopies(context, changedPhoto).catch(() => undefined);
+  if (JSON.stringify(shapes).length > MAX_MARKUP_JSON_LENGTH) {
+    throw new UserError("markup:errors.tooManyMarks");
   }
+  await setPhotoField(context, photoId, "markup", shapes);
 }

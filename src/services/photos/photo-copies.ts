@@ -128,14 +128,3 @@ export async function getPhotoCopyUri(
   });
   return copyUri;
 }
-
-/** Deletes the copies of `photo` that show an earlier version of its markup. */
-export async function deleteOutdatedPhotoCopies({ device }: ServiceContext, photo: PhotoSource): Promise<void> {
-  const directory = getPhotoCopiesDirectory(device.files, photo.filePath);
-  const markupKey = await getMarkupKey(device, photo.markup);
-  for (const name of await device.files.listDirectory(directory)) {
-    if (!name.startsWith(markupKey)) {
-      await device.files.deleteFile(`${directory}/${name}`);
-    }
-  }
-}

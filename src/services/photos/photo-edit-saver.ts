@@ -17,12 +17,20 @@ export function createPhotoEditSaver(context: ServiceContext): PhotoEditSaver {
   const stagedWrites = new Map<string, () => Promise<void>>();
 
   async function runStagedWrites(): Promise<void> {
+    const errors: unknown[] = [];
     for (const [key, write] of stagedWrites) {
-      await write();
-      // An edit that was staged during the write has replaced it.
-      if (stagedWrites.get(key) === write) {
-        stagedWrites.delete(key);
+      try {
+        await write();
+        // An edit that was staged during the write has replaced it.
+        if (stagedWrites.get(key) === write) {
+          stagedWrites.delete(key);
+        }
+      } catch (error) {
+        errors.push(error);
       }
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   }
 
