@@ -42,9 +42,9 @@ function createTextCell(text: string): CellObject {
   return { t: "s", v: escapedText.slice(0, MAX_CELL_LENGTH), z: NUMBER_FORMATS.text };
 }
 
-function createCell(type: ColumnType, value: string | number | null): CellObject | undefined {
+function createCell(type: ColumnType, value: string | number | null): CellObject {
   if (value === null) {
-    return undefined;
+    return { t: "z" };
   }
   if (typeof value === "number") {
     return { t: "n", v: type === "duration" ? value / MINUTES_PER_DAY : value, z: NUMBER_FORMATS[type] };
@@ -70,7 +70,7 @@ export async function writeWorkbook<Row>(
   rows: Row[],
 ): Promise<Uint8Array> {
   const { utils, writeXLSX } = await import("xlsx");
-  const cells: (CellObject | undefined)[][] = [columns.map((column) => createTextCell(column.header))];
+  const cells = [columns.map((column) => createTextCell(column.header))];
   for (const row of rows) {
     cells.push(columns.map((column) => createCell(column.type, column.getValue(row))));
     if (cells.length % ROWS_PER_YIELD === 0) {
