@@ -1,5 +1,6 @@
 import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
 import { listArchivedReports, listJobReports, type ArchiveFilter } from "@/db/archive";
+import { getJob } from "@/db/jobs";
 import { getReport } from "@/db/reports";
 import type { Report } from "@/domain/report";
 import { deleteReport } from "@/services/archive/delete-report";
@@ -17,8 +18,17 @@ export function useJobReports(jobId: string): UseQueryResult<Report[]> {
   return useDatabaseQuery(["jobReports", jobId], (context) => listJobReports(context.database, jobId));
 }
 
-export function useReport(reportId: string): UseQueryResult<Report | null> {
-  return useDatabaseQuery(["report", reportId], (context) => getReport(context.database, reportId));
+interface ReportWithJobStatus {
+  report: Report;
+  isJobHandedOver: boolean;
+}
+
+export function useReport(reportId: string): UseQueryResult<ReportWithJobStatus | null> {
+  return useDatabaseQuery(["report", reportId], async ({ database }) => {
+    const report = await getReport(database, reportId);
+    const job = report?.jobId ? await getJob(database, report.jobId) : null;
+    return report && { report, isJobHandedOver: job?.status === "handed_over" };
+  });
 }
 
 /** Undefined while the check runs. A file that cannot be read counts as altered. */

@@ -10,6 +10,7 @@ import { showToast } from "@/store/toast-store";
 import { useAppMutation } from "./use-app-mutation";
 import { useCancellableTask } from "./use-cancellable-task";
 import { useIsLocked } from "./use-entitlement";
+import { useKeepAwake } from "./use-keep-awake";
 import { useServiceContext } from "./use-services";
 
 export interface Finalisation<Source extends PreparedReport = PreparedReport> {
@@ -37,6 +38,7 @@ export function useFinaliseReport<Source extends PreparedReport>(onBeforeReplace
   const isLocked = useIsLocked();
   const task = useCancellableTask<Progress>();
   const [activeReport, setActiveReport] = useState<Source | null>(null);
+  useKeepAwake(activeReport !== null);
 
   function showArchivedReport(report: Report, source: Source): void {
     resetReportOptions(source.jobId);

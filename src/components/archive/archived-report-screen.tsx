@@ -23,12 +23,13 @@ const COVER_WIDTH = 164;
 interface ArchivedReportProps {
   report: Report;
   isNew: boolean;
+  isJobHandedOver: boolean;
   onDelete: () => void;
 }
 
-function ReportHeadline({ report, isNew }: Omit<ArchivedReportProps, "onDelete">): ReactElement {
+function ReportHeadline({ report, isNew, isJobHandedOver }: Omit<ArchivedReportProps, "onDelete">): ReactElement {
   const { t } = useTranslation(["archive", "common"]);
-  const newTitle = t(report.type === "handover" ? "finalised.handoverTitle" : "finalised.title");
+  const newTitle = t(report.type === "handover" && isJobHandedOver ? "finalised.handoverTitle" : "finalised.title");
   const newMessage = t(report.acceptedAt ? "finalised.signedMessage" : "finalised.message", { title: report.jobTitle });
   return (
     <View className="gap-1 px-2 pb-2 pt-1">
@@ -42,7 +43,7 @@ function ReportHeadline({ report, isNew }: Omit<ArchivedReportProps, "onDelete">
   );
 }
 
-function ArchivedReport({ report, isNew, onDelete }: ArchivedReportProps): ReactElement {
+function ArchivedReport({ report, isNew, isJobHandedOver, onDelete }: ArchivedReportProps): ReactElement {
   const { t } = useTranslation(["archive", "common"]);
   const isFileIntact = useIsReportFileIntact(report);
   const share = useShareReport();
@@ -81,7 +82,7 @@ function ArchivedReport({ report, isNew, onDelete }: ArchivedReportProps): React
             </Animated.View>
           )}
         </PressableScale>
-        <ReportHeadline report={report} isNew={isNew} />
+        <ReportHeadline report={report} isNew={isNew} isJobHandedOver={isJobHandedOver} />
         <ReportDetails report={report} isFileIntact={isFileIntact} />
       </ScreenScrollView>
       <BottomBar className="flex-row">
@@ -128,7 +129,7 @@ export function ArchivedReportScreen({ reportId, isNew }: ArchivedReportScreenPr
   }
   return (
     <QueryScreen query={reportQuery}>
-      {(report) => <ArchivedReport report={report} isNew={isNew} onDelete={() => deletion.mutate(report)} />}
+      {(data) => <ArchivedReport {...data} isNew={isNew} onDelete={() => deletion.mutate(data.report)} />}
     </QueryScreen>
   );
 }

@@ -42,7 +42,7 @@ function CoverTitle({ report, unit }: { report: Report; unit: number }): ReactEl
         {t(`reportType.${report.type}`)}
       </Text>
       <Text
-        weight="bold"
+        variant="heading"
         numberOfLines={1}
         allowFontScaling={false}
         style={{ fontSize: 8 * unit, lineHeight: 11 * unit }}
@@ -79,15 +79,16 @@ export function ReportCover({ report, width }: { report: Report; width: number }
           </View>
         )}
         {!!report.coverPath && (
-          <Image
-            alt=""
-            source={coverUri}
-            recyclingKey={report.id}
-            contentFit="cover"
-            cachePolicy="memory"
-            className="bg-fill"
-            style={{ height: 58 * unit, borderRadius: 2 * unit }}
-          />
+          <View className="overflow-hidden bg-fill" style={{ height: 58 * unit, borderRadius: 2 * unit }}>
+            <Image
+              alt=""
+              source={coverUri}
+              recyclingKey={report.id}
+              contentFit="cover"
+              cachePolicy="memory"
+              className="flex-1"
+            />
+          </View>
         )}
         {ruleWidths.map((ruleWidth) => (
           <Rule key={ruleWidth} unit={unit} width={ruleWidth} />

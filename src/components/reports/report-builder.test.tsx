@@ -254,12 +254,24 @@ describe("a signed report", () => {
     expect(await screen.findByText("The job has changed since it was signed")).toBeOnTheScreen();
   });
 
+  test("does not announce a handover when the job has changed since", async () => {
+    const context = await createAppContext();
+    const { job } = await openReportBuilder(context);
+    await signHandover();
+    await saveJob(context, job.id, { details: { siteAddress: "2 Quay Street" } });
+
+    await press("Finalise");
+
+    await waitForShareSheet(context.device);
+    expect(screen.getByRole("heading", { name: "Report archived" })).toBeOnTheScreen();
+  });
+
   test("is discarded after a confirmation, and a new one can be set up", async () => {
     const context = await createAppContext();
     const { job } = await openReportBuilder(context);
     await signHandover();
 
-    await press("Discard signature");
+    await press(/Discard signature/);
     await press("Discard");
 
     await screen.findByRole("button", { name: "Preview" });
