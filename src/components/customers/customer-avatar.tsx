@@ -9,7 +9,7 @@ const AVATAR_TONES: Tone[] = ["info", "warning", "primary", "success"];
 
 /** The same name always has the same tone. */
 function getAvatarTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...name].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 997, 0);
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? "info";
 }
 
