@@ -41,3 +41,8 @@ export function getErrorText(error: unknown): string {
 export function isDiskFullError(error: unknown): boolean {
   return /disk is full|ENOSPC|no space left|enough space|out of space|Code=640/i.test(getErrorText(error));
 }
+
+/** SQLITE_CORRUPT. */
+export function isDatabaseDamagedError(error: unknown): boolean {
+  return /disk image is malformed|malformed database/i.test(getErrorText(error));
+}

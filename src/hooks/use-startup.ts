@@ -1,6 +1,7 @@
-import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { getSettings } from "@/db/settings";
 import type { DeviceServices } from "@/device/device-services";
+import { isDatabaseDamagedError } from "@/domain/errors";
 import { getDefaultLanguage } from "@/domain/settings";
 import { i18n } from "@/i18n/i18n";
 import type { ServiceContext } from "@/services/service-context";
@@ -40,4 +41,12 @@ export function useActivateContext(): (context: ServiceContext) => Promise<void>
     queryClient.setQueryData<StartupResult>(STARTUP_QUERY_KEY, { status: "ready", context });
     await applyStoredLanguage(context);
   };
+}
+
+/** After SQLCipher has read one damaged page, the connection fails every read, so only the recovery screen can work. */
+export function showRecoveryOnDamage(queryClient: QueryClient, error: unknown): void {
+  const startup = queryClient.getQueryData<StartupResult>(STARTUP_QUERY_KEY);
+  if (startup?.status === "ready" && isDatabaseDamagedError(error)) {
+    queryClient.setQueryData<StartupResult>(STARTUP_QUERY_KEY, { status: "recoveryNeeded", reason: "databaseDamaged" });
+  }
 }

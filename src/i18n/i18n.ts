@@ -1,5 +1,5 @@
 import { createInstance, type i18n as I18n } from "i18next";
-import { isDiskFullError, UserError } from "@/domain/errors";
+import { isDatabaseDamagedError, isDiskFullError, UserError } from "@/domain/errors";
 import type { LanguageCode } from "@/domain/language";
 import { de } from "./locales/de";
 import { en } from "./locales/en";
@@ -28,6 +28,9 @@ export function getErrorMessage(error: unknown, language: LanguageCode): string 
   const translate = i18n.getFixedT(language) as (key: string, options?: object) => string;
   if (error instanceof UserError) {
     return translate(error.messageKey, error.messageValues);
+  }
+  if (isDatabaseDamagedError(error)) {
+    return translate("common:errors.dataDamaged");
   }
   return translate(isDiskFullError(error) ? "common:errors.diskFull" : "common:errors.unexpected");
 }

@@ -1,5 +1,5 @@
 import "@/globals.css";
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
@@ -8,18 +8,21 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import type { DeviceServices } from "@/device/device-services";
 import { DeviceServicesProvider } from "@/hooks/use-services";
+import { showRecoveryOnDamage } from "@/hooks/use-startup";
 import { i18n } from "@/i18n/i18n";
 import { ToastHost } from "../ui/toast-host";
 import { StartupGate } from "./startup-gate";
 
 function createQueryClient(): QueryClient {
-  return new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => showRecoveryOnDamage(queryClient, error) }),
     defaultOptions: {
       // All data is local: it changes only through invalidation, and being offline must not pause anything.
       queries: { networkMode: "always", retry: false, staleTime: Infinity, refetchOnWindowFocus: false },
       mutations: { networkMode: "always", gcTime: 0 },
     },
   });
+  return queryClient;
 }
 
 export function AppProviders({ device, children }: { device: DeviceServices; children: ReactNode }): ReactElement {

@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+import { damageTable } from "@tests/support/damage-table";
+import { createTestJob } from "@tests/support/fixtures";
 import { createAppContext, press, renderApp } from "@tests/support/render-app";
 
 test("a normal start opens the Jobs tab", async () => {
@@ -26,4 +28,14 @@ test("Retry starts the app after a key store error", async () => {
   await press("Retry");
 
   expect(await screen.findByRole("tab", { name: "Jobs" })).toBeSelected();
+});
+
+test("a damaged page that a screen reads shows the recovery screen", async () => {
+  const context = await createAppContext();
+  await createTestJob(context);
+  await damageTable(context, "jobs");
+
+  await renderApp(context.device);
+
+  expect(await screen.findByText("Restore from a backup")).toBeOnTheScreen();
 });

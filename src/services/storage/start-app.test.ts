@@ -6,6 +6,7 @@ import { getJob } from "@/db/jobs";
 import { getSettings } from "@/db/settings";
 import { createNodeFileStore } from "@dev/node/file-store";
 import { openContext } from "@dev/node/node-context";
+import { damageTable } from "@tests/support/damage-table";
 import { expectConsistentStorage } from "@tests/support/faults";
 import { createTestJob, createTestPhoto } from "@tests/support/fixtures";
 import { createTestContext, createTestDevice, restartContext } from "@tests/support/test-context";
@@ -87,6 +88,14 @@ test.each([
   await damageFile(databasePath);
 
   expect(await startApp(device)).toEqual({ status: "recoveryNeeded", reason: "databaseDamaged" });
+});
+
+test("a damaged page of the settings table is reported as a damaged database", async () => {
+  const context = await createTestContext();
+
+  await damageTable(context, "settings");
+
+  expect(await startApp(context.device)).toEqual({ status: "recoveryNeeded", reason: "databaseDamaged" });
 });
 
 test("a key store error rejects without writing a key", async () => {

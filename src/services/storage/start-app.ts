@@ -1,11 +1,11 @@
-import { insertCompany } from "@/db/company";
+import { getCompany, insertCompany } from "@/db/company";
 import type { Database } from "@/db/database";
 import { getSchemaVersion, migrateDatabase, SCHEMA_VERSION } from "@/db/migrations/migrate";
 import { DATABASE_FILE_NAME, isValidDatabaseKey, openDatabase } from "@/db/open-database";
 import { listDeletablePaths } from "@/db/pending-file-deletions";
-import { insertSettings } from "@/db/settings";
+import { getSettings, insertSettings } from "@/db/settings";
 import type { HeadlessDeviceServices } from "@/device/device-services";
-import { getErrorText, UserError } from "@/domain/errors";
+import { getErrorText, isDatabaseDamagedError, UserError } from "@/domain/errors";
 import { getDefaultLanguage, getDefaultPaper } from "@/domain/settings";
 import type { ServiceContext } from "../service-context";
 import {
@@ -50,6 +50,20 @@ async function installFreshData(device: HeadlessDeviceServices): Promise<Startup
   });
 }
 
+async function upgradeDatabase(database: Database): Promise<void> {
+  const schemaVersion = await getSchemaVersion(database);
+  if (schemaVersion === 0) {
+    throw new Error("malformed database: user_version is 0 in a committed data directory");
+  }
+  if (schemaVersion > SCHEMA_VERSION) {
+    throw new UserError("common:errors.dataTooNew");
+  }
+  await migrateDatabase(database);
+  // A damaged page is detected only when it is read, and no screen can show without these rows.
+  await getSettings(database);
+  await getCompany(database);
+}
+
 async function openExistingData(device: HeadlessDeviceServices, dataDirectory: string): Promise<StartupResult> {
   const key = await device.keyStore.getKey();
   // Opening would create a missing file, and an empty file opens under any key and discards its write-ahead log.
@@ -61,32 +75,20 @@ async function openExistingData(device: HeadlessDeviceServices, dataDirectory: s
     return { status: "recoveryNeeded", reason: "keyMissing" };
   }
 
-  let database: Database;
   try {
-    database = await openDatabase(device.sqlite, dataDirectory, key);
+    const database = await openDatabase(device.sqlite, dataDirectory, key);
+    await closeOnError(database, () => upgradeDatabase(database));
+    return { status: "ready", context: { device, database, dataDirectory } };
   } catch (error) {
     // SQLCipher cannot tell a wrong key from a damaged first page: both are SQLITE_NOTADB.
     if (/not a database/i.test(getErrorText(error))) {
       return { status: "recoveryNeeded", reason: "keyMissing" };
     }
-    if (/malformed|SQL logic error/i.test(getErrorText(error))) {
+    if (isDatabaseDamagedError(error)) {
       return { status: "recoveryNeeded", reason: "databaseDamaged" };
     }
     throw error;
   }
-
-  return closeOnError(database, async () => {
-    const schemaVersion = await getSchemaVersion(database);
-    if (schemaVersion === 0) {
-      await database.close();
-      return { status: "recoveryNeeded", reason: "databaseDamaged" };
-    }
-    if (schemaVersion > SCHEMA_VERSION) {
-      throw new UserError("common:errors.dataTooNew");
-    }
-    await migrateDatabase(database);
-    return { status: "ready", context: { device, database, dataDirectory } };
-  });
 }
 
 async function deleteObsoleteFiles(context: ServiceContext): Promise<void> {
