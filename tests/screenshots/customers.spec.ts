@@ -94,6 +94,16 @@ test("customer list and page", async ({ preview, page }) => {
   await preview.press(new RegExp(t("customers:delete.action")));
   await preview.getText(t("customers:delete.message")).waitFor();
   await preview.saveScreenshot("customers-delete");
+  await preview.press(t("common:actions.cancel"));
+
+  await preview.press(t("customers:page.newJob"));
+  await preview.getControl(new RegExp(t("common:jobKind.quick")), "radio").waitFor();
+  await page.getByRole("textbox").last().fill("Roof check");
+  await page.keyboard.press("Enter");
+  await preview.getText(t("common:jobStatus.in_progress")).waitFor();
+  await preview.press(/Wohnung/);
+  await preview.getText(t("customers:picker.title")).waitFor();
+  await preview.saveScreenshot("customers-picker");
 });
 
 test("empty list and import", async ({ preview, page }) => {

@@ -111,11 +111,26 @@ describe("customer page", () => {
   });
 });
 
+test("the picker creates a customer without leaving the job", async () => {
+  const context = await createAppContext();
+  const job = await createTestJob(context);
+  await renderApp(context.device, `/job/${job.id}`);
+
+  await press(/Add customer/);
+  await enterText("Search customers", "Ferry Café");
+  await press("Add “Ferry Café”");
+  await press("Save customer");
+
+  await waitUntilGone("Choose a customer");
+  expect(await screen.findByText("Ferry Café")).toBeOnTheScreen();
+});
+
 describe("import", () => {
   async function chooseFile(context, content) {
     await setPickedDocument(context.device, "list", content);
     await renderApp(context.device, "/customers");
-    await act(() => router.navigate("/customer-import"));
+    await press("More");
+    await press(/From an Excel or CSV file/);
     await press("Choose a file");
   }
 

@@ -1,7 +1,7 @@
 import { normalizeLine, normalizeLines } from "../customer";
 
 /** What people and database exports put in a cell that has no value. */
-const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|#?n\/a|null|\\n)$/i;
+const PLACEHOLDER_PATTERN = /^(?:[-–—?=*_.`]+|#?[Nn]\/[Aa]|NULL|null|\\N)$/;
 /** `="0123"` and `'0123` keep Excel from reading a CSV value as a number or a formula. */
 const TEXT_GUARD_PATTERN = /^="(.*)"$|^'(?=[\d+=@-])/;
 /** Google Contacts joins several values of one cell with this. */
@@ -21,7 +21,7 @@ export function cleanCellText(cell: string, keepsLineBreaks: boolean = false): s
   if (text.includes(VALUE_SEPARATOR)) {
     text = text.slice(0, text.indexOf(VALUE_SEPARATOR));
   }
-  return text.length <= 4 && PLACEHOLDER_PATTERN.test(text) ? "" : text;
+  return PLACEHOLDER_PATTERN.test(text) ? "" : text;
 }
 
 export function isEmailAddress(cell: string): boolean {

@@ -45,6 +45,9 @@ function suggestNameRole(sheetKinds: Set<HeaderKind>): ColumnRole {
 
 /** For a header such as "Contact" or "Address", which people also use for emails and phones. */
 function suggestRoleByValues(sampleValues: string[], defaultRole: ColumnRole): ColumnRole {
+  if (sampleValues.length === 0) {
+    return defaultRole;
+  }
   if (sampleValues.every(isEmailAddress)) {
     return "email";
   }
@@ -98,14 +101,15 @@ function listSampleValues(dataRows: SheetRow[], index: number): string[] {
   return values;
 }
 
-/** Returns the columns that have data, each with the role that its header or, for emails, its values suggest. */
+/** Returns every column, each with the role that its header or, for emails, its values suggest. */
 export function suggestColumns(headers: string[], dataRows: SheetRow[], columnCount: number): ImportColumn[] {
   const matches = headers.map(matchHeader);
   const sheetKinds = new Set(matches.flatMap((match) => match?.kind ?? []));
-  const columns = Array.from({ length: columnCount }, (_, index): ImportColumn => {
+  return Array.from({ length: columnCount }, (_, index): ImportColumn => {
     const match = matches[index];
     const sampleValues = listSampleValues(dataRows, index);
-    const valueRole = !sheetKinds.has("email") && sampleValues.every(isEmailAddress) ? "email" : null;
+    const holdsEmails = sampleValues.length > 0 && sampleValues.every(isEmailAddress);
+    const valueRole = holdsEmails && !sheetKinds.has("email") ? "email" : null;
     return {
       index,
       header: cleanCellText(headers[index] ?? ""),
@@ -115,6 +119,10 @@ export function suggestColumns(headers: string[], dataRows: SheetRow[], columnCo
       isLeadingFamilyName: match?.isLeadingFamilyName ?? false,
     };
   });
+}
+
+/** The columns worth showing: an address book export has dozens of empty ones. */
+export function listFilledColumns(columns: ImportColumn[]): ImportColumn[] {
   return columns.filter((column) => column.sampleValues.length > 0);
 }
 

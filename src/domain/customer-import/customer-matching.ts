@@ -31,8 +31,14 @@ export function foldStoredValue(value: string | null): string {
   return value === null ? "" : cleanCellText(value).toLowerCase();
 }
 
-export function getCustomerKeys({ name, email, externalRef }: CustomerFields): MatchKeys {
-  return { name: foldStoredValue(name), email: foldStoredValue(email), externalRef: foldStoredValue(externalRef) };
+/** A placeholder name such as "?" reads as an empty cell, which makes the contact person the name. */
+export function foldStoredName({ name, contactPerson }: CustomerFields): string {
+  return foldStoredValue(name) || foldStoredValue(contactPerson);
+}
+
+export function getCustomerKeys(customer: CustomerFields): MatchKeys {
+  const { email, externalRef } = customer;
+  return { name: foldStoredName(customer), email: foldStoredValue(email), externalRef: foldStoredValue(externalRef) };
 }
 
 function addEntry<Entry>(entriesByKey: Map<string, Entry[]>, key: string, entry: Entry): void {

@@ -1,5 +1,5 @@
 import { CUSTOMER_FIELD_NAMES, type Customer, type CustomerFieldName, type CustomerFields } from "../customer";
-import { createMatchIndex, foldStoredValue, getCustomerKeys, getRecordKeys } from "./customer-matching";
+import { createMatchIndex, foldStoredName, foldStoredValue, getCustomerKeys, getRecordKeys } from "./customer-matching";
 import type { ImportRecord, RecordProblem } from "./import-records";
 
 export const IMPORT_ACTIONS = ["new", "update", "error"] as const;
@@ -52,7 +52,11 @@ export function listFieldChanges({ customer, fields }: UpdateRow): FieldChange[]
   for (const fieldName of CUSTOMER_FIELD_NAMES) {
     const oldValue = customer[fieldName];
     const newValue = fields[fieldName];
-    if (newValue !== null && newValue !== oldValue && foldStoredValue(newValue) !== foldStoredValue(oldValue)) {
+    if (newValue === null || newValue === oldValue) {
+      continue;
+    }
+    const foldedOldValue = fieldName === "name" ? foldStoredName(customer) : foldStoredValue(oldValue);
+    if (foldStoredValue(newValue) !== foldedOldValue) {
       changes.push({ fieldName, oldValue, newValue });
     }
   }

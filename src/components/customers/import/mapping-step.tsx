@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { COLUMN_ROLES, type ImportColumn } from "@/domain/customer-import/column-mapping";
+import { COLUMN_ROLES, listFilledColumns, type ImportColumn } from "@/domain/customer-import/column-mapping";
 import { findMappingError } from "@/domain/customer-import/import-records";
 import type { ImportTable } from "@/domain/customer-import/import-table";
 import { getColumnLetters, HEADER_SEARCH_ROW_COUNT } from "@/domain/spreadsheet/sheet";
@@ -98,6 +98,7 @@ function ColumnRow({ column, title, onPress }: ColumnRowProps): ReactElement {
 export function MappingStep({ flow, table }: MappingStepProps): ReactElement {
   const { t } = useTranslation("customers");
   const [editedColumn, setEditedColumn] = useState<ImportColumn | null>(null);
+  const columns = listFilledColumns(table.columns);
   const mappingError = findMappingError(table);
   const getTitle = ({ header, index }: ImportColumn): string =>
     header || t("import.mapping.column", { letters: getColumnLetters(index) });
@@ -107,11 +108,11 @@ export function MappingStep({ flow, table }: MappingStepProps): ReactElement {
       <ScreenScrollView bottomInset={16}>
         <ImportErrorBanner error={flow.error ?? mappingError} />
         <HeaderRowCard flow={flow} table={table} />
-        {table.columns.length > 0 && (
+        {columns.length > 0 && (
           <>
             <SectionHeader title={t("import.mapping.columns")} />
             <RowGroup>
-              {table.columns.map((column) => (
+              {columns.map((column) => (
                 <ColumnRow
                   key={column.index}
                   column={column}

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { listFilledColumns } from "@/domain/customer-import/column-mapping";
 import {
   canSwitchRow,
   countActions,
@@ -64,7 +65,8 @@ export function PreviewStep({ flow, table, rows }: PreviewStepProps): ReactEleme
   const [filter, setFilter] = useState<ImportAction | null>(null);
   const visibleRows = filter ? rows.filter((row) => row.action === filter) : rows;
   const updatedCustomerIds = getUpdatedCustomerIds(rows);
-  const mappedCount = table.columns.filter((column) => column.role !== null).length;
+  const columns = listFilledColumns(table.columns);
+  const mappedCount = columns.filter((column) => column.role !== null).length;
 
   const header = (
     <View className="gap-3 pb-3 pt-1">
@@ -73,7 +75,7 @@ export function PreviewStep({ flow, table, rows }: PreviewStepProps): ReactEleme
         <Row
           icon="git-compare"
           title={t("import.mapping.columns")}
-          subtitle={t("import.mapping.summary", { mappedCount, columnCount: table.columns.length })}
+          subtitle={t("import.mapping.summary", { mappedCount, columnCount: columns.length })}
           value={t("import.mapping.change")}
           onPress={flow.returnToPreviousStep}
         />
