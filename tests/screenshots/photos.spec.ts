@@ -62,6 +62,13 @@ test("grid, selection, pairing and reordering", async ({ preview }) => {
   await press(new RegExp(t("photos:actions.reorder")));
   await preview.getText(t("photos:reorder.hint")).waitFor();
   await saveScreenshot("photos-reorder");
+  await press(t("common:actions.done"));
+
+  await press(new RegExp(`^${t("editor:sections.defects")}`), "tab");
+  await press(/Cracked plaster/);
+  await press(t("editor:defects.fromJob"));
+  await getCell(preview, 1, "checkbox").click();
+  await saveScreenshot("photos-picker");
 });
 
 test("camera denied, importing and an unreadable file", async ({ page, preview }) => {

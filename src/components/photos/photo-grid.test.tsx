@@ -188,3 +188,14 @@ describe("the grid", () => {
     await waitFor(async () => expect(await listPhotoIds()).toEqual([second.id, first.id, third.id]));
   });
 });
+
+test("the picker sheet adds a checked photo to the selection", async () => {
+  const photos = await fillJob(context, job.id, 3);
+  await renderApp(context.device, `/job/${job.id}?defectPhotoId=${photos[2].id}`);
+  await press("From job");
+
+  await press("Photo 1", "checkbox");
+
+  expect(await screen.findByText("2 selected")).toBeOnTheScreen();
+  expect(screen.getByRole("checkbox", { name: "Photo 2" })).not.toBeChecked();
+});

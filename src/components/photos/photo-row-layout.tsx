@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { cn } from "../ui/class-names";
-import { Skeleton } from "../ui/skeleton";
-import { GRID_COLUMN_COUNT, type PhotoCell, type PhotoRow } from "./photo-rows";
+import { GRID_COLUMN_COUNT, type PhotoCell, type PhotoRow, type PlaceholderCell } from "./photo-rows";
 
 const GRID_GAP = 3;
 
@@ -20,11 +19,17 @@ function getCornerClasses({ cells, isFirst, nextRowCellCount }: PhotoRow, column
   );
 }
 
-function QueuedPhotoPlaceholder(): ReactElement {
+function QueuedPhotoPlaceholder({ cell }: { cell: PlaceholderCell }): ReactElement {
   const { t } = useTranslation("photos");
   return (
-    <View accessible aria-busy role="img" aria-label={t("cell.queued")} className="flex-1">
-      <Skeleton className="flex-1 rounded-none" />
+    <View
+      accessible
+      aria-busy
+      role="img"
+      aria-label={t("cell.queued")}
+      className="flex-1 items-center justify-center bg-fill"
+    >
+      {cell === "processing" && <ActivityIndicator colorClassName="accent-muted" />}
     </View>
   );
 }
@@ -45,8 +50,7 @@ export function PhotoRowLayout({ row, renderCell }: PhotoRowLayoutProps): ReactE
             key={columnIndex}
             className={cn("aspect-square flex-1 overflow-hidden border-continuous", getCornerClasses(row, columnIndex))}
           >
-            {cell === null && <QueuedPhotoPlaceholder />}
-            {cell && renderCell(cell)}
+            {typeof cell === "string" ? <QueuedPhotoPlaceholder cell={cell} /> : cell && renderCell(cell)}
           </View>
         );
       })}

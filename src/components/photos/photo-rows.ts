@@ -11,10 +11,12 @@ export interface PhotoCell {
   pairNumber: number | null;
 }
 
+/** Stands for a queued photo. Only the first is `processing`. */
+export type PlaceholderCell = "processing" | "waiting";
+
 export interface PhotoRow {
   key: string;
-  /** Null is the placeholder of a queued photo. */
-  cells: (PhotoCell | null)[];
+  cells: (PhotoCell | PlaceholderCell)[];
   isFirst: boolean;
   nextRowCellCount: number;
 }
@@ -29,7 +31,10 @@ export function buildPhotoCells(photos: Photo[]): PhotoCell[] {
 }
 
 export function buildPhotoRows(photos: Photo[], placeholderCount = 0): PhotoRow[] {
-  const cells = [...buildPhotoCells(photos), ...Array.from({ length: placeholderCount }, () => null)];
+  const placeholders = Array.from({ length: placeholderCount }, (_, index): PlaceholderCell =>
+    index === 0 ? "processing" : "waiting",
+  );
+  const cells = [...buildPhotoCells(photos), ...placeholders];
   const getRowCells = (rowIndex: number): PhotoRow["cells"] =>
     cells.slice(rowIndex * GRID_COLUMN_COUNT, (rowIndex + 1) * GRID_COLUMN_COUNT);
   return Array.from({ length: Math.ceil(cells.length / GRID_COLUMN_COUNT) }, (_, rowIndex) => ({
