@@ -74,8 +74,6 @@ test("settings, company and about", async ({ preview, page }) => {
   await preview.press(new RegExp(t("settings:appLanguage")));
   await preview.saveScreenshot("settings-language");
   await page.keyboard.press("Escape");
-  await preview.getText(t("settings:staysOnPhone")).scrollIntoViewIfNeeded();
-  await preview.saveScreenshot("settings-main-end");
 
   await preview.press(new RegExp(t("settings:about.title")));
   await preview.saveScreenshot("settings-about");
