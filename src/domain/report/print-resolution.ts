@@ -8,12 +8,12 @@ interface PrintQuality {
 }
 
 /** Keeps 300 medium photos under 18 MB. It stays above 150 ppi when an engine prints a pixel as 0.8 pt. */
-const LOWEST_QUALITY: PrintQuality = { pixelsPerInch: 160, quality: 0.68 };
+const LOWEST_QUALITY: PrintQuality = { pixelsPerInch: 160, quality: 0.72 };
 
 const QUALITY_TIERS: (PrintQuality & { maxPhotoCount: number })[] = [
   { maxPhotoCount: 12, pixelsPerInch: 260, quality: 0.8 },
-  { maxPhotoCount: 40, pixelsPerInch: 220, quality: 0.76 },
-  { maxPhotoCount: 120, pixelsPerInch: 190, quality: 0.72 },
+  { maxPhotoCount: 40, pixelsPerInch: 220, quality: 0.8 },
+  { maxPhotoCount: 120, pixelsPerInch: 190, quality: 0.76 },
 ];
 
 /** Returns the size and quality of the JPEG that `element` prints in a report of `photoCount` photos. */

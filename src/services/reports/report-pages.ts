@@ -6,7 +6,7 @@ import { listFontWeights, renderDocumentHtml, renderPageHtml } from "@/domain/re
 import { listPageImages, type ReportLayout, type ReportPage } from "@/domain/report/report-layout";
 import type { ServiceContext } from "../service-context";
 import { getEmbeddedFonts, getTextMeasurer } from "./report-fonts";
-import { createReportImageLoader, type ReportImageLoader } from "./report-images";
+import { assertReportFilesExist, createReportImageLoader, type ReportImageLoader } from "./report-images";
 
 export interface RenderedPage {
   page: ReportPage;
@@ -58,6 +58,10 @@ export async function warmReportImages(
   { content, pages }: ReportLayout,
   signal?: AbortSignal,
 ): Promise<void> {
+  // Signing refuses a missing file even when its copy is cached, so report that before the customer signs.
+  if (!content.signature) {
+    await assertReportFilesExist(context, content);
+  }
   const imageLoader = createReportImageLoader(context, content, signal);
   for (const page of pages) {
     throwIfCancelled(signal);

@@ -1,13 +1,13 @@
 import type { HeadlessDeviceServices } from "@/device/device-services";
-import type { PdfPageSize } from "@/device/pdf-printer";
-import { awaitWithTimeout, createTaskQueue } from "@/domain/async";
+import type { PdfPageSize, PdfPrinter } from "@/device/pdf-printer";
+import { awaitWithTimeout, createTaskQueue, type TaskQueue } from "@/domain/async";
 import { CancelledError, isDiskFullError, throwIfCancelled, UserError } from "@/domain/errors";
 
 /** The print engines never report the death of their web process. */
 export const PRINT_TIMEOUT_MS = 90_000;
 
-/** Overlapping calls hang the print engine, of which a process has one. */
-const enqueuePrint = createTaskQueue();
+/** Overlapping calls hang the print engine. */
+const printQueues = new WeakMap<PdfPrinter, TaskQueue>();
 
 async function printToBytes(device: HeadlessDeviceServices, html: string, pageSize: PdfPageSize): Promise<Uint8Array> {
   try {
@@ -25,6 +25,8 @@ export function printHtml(
   pageSize: PdfPageSize,
   signal?: AbortSignal,
 ): Promise<Uint8Array> {
+  const enqueuePrint = printQueues.get(device.printer) ?? createTaskQueue();
+  printQueues.set(device.printer, enqueuePrint);
   return new Promise((resolve, reject) => {
     const rejectAsCancelled = (): void => reject(new CancelledError());
     signal?.addEventListener("abort", rejectAsCancelled);
