@@ -284,7 +284,11 @@ describe("a signed report", () => {
     await signHandover();
     const button = screen.getByRole("button", { name: "Finalise" });
 
-    await Promise.all([fireEvent.press(button), fireEvent.press(button)]);
+    // One act(), so that the second tap arrives before the button is replaced.
+    await act(async () => {
+      await fireEvent.press(button);
+      await fireEvent.press(button);
+    });
 
     await waitForShareSheet(context.device);
     await screen.findByText("Unchanged");

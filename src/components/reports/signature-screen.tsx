@@ -1,7 +1,9 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { addSignatureBlock, type PreparedReport } from "@/domain/report/report-content";
+import type { MissingInput } from "@/domain/signature";
 import { useErrorMessage } from "@/hooks/use-language";
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
@@ -22,6 +24,19 @@ const MAX_NAME_LENGTH = 120;
 const MAX_REMARKS_LENGTH = 5000;
 /** Clears the bottom bar, which here also lists what is missing. */
 const KEYBOARD_CLEARANCE = 140;
+
+/** It keeps the height of two lines, because a bar that shrinks would move the pad between two strokes. */
+function MissingInputsHint({ missingInputs }: { missingInputs: MissingInput[] }): ReactElement {
+  const { t } = useTranslation("reports");
+  const items = missingInputs.map((missingInput) => t(`signature.missing.${missingInput}`)).join(", ");
+  return (
+    <View className="-my-2 min-h-9 justify-center">
+      <Text aria-live="polite" variant="caption" tone="muted" maxFontSizeMultiplier={1.3} className="text-center">
+        {items === "" ? t("signature.complete") : t("signature.missing.list", { items })}
+      </Text>
+    </View>
+  );
+}
 
 function SignatureForm({ report }: { report: PreparedReport }): ReactElement {
   const { t } = useTranslation("reports");
@@ -84,13 +99,7 @@ function SignatureForm({ report }: { report: PreparedReport }): ReactElement {
       </ScreenScrollView>
       <BottomBar>
         {form.saveError && <Banner tone="danger" icon="alert-circle" title={getErrorMessage(form.saveError)} />}
-        {missingInputs.length > 0 && (
-          <Text aria-live="polite" variant="caption" tone="muted" maxFontSizeMultiplier={1.4} className="text-center">
-            {t("signature.missing.list", {
-              items: missingInputs.map((missingInput) => t(`signature.missing.${missingInput}`)).join(", "),
-            })}
-          </Text>
-        )}
+        <MissingInputsHint missingInputs={missingInputs} />
         <Button
           label={t("signature.confirm")}
           disabled={missingInputs.length > 0}
