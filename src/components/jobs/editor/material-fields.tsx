@@ -48,6 +48,7 @@ export function MaterialFields({ row, errors, shouldFocus }: EntryFieldsProps<"m
           <TextField
             ref={quantityRef}
             label={t("materials.quantity")}
+            placeholder="0"
             value={row.quantity}
             inputMode="decimal"
             selectTextOnFocus

@@ -10,6 +10,8 @@ import type { EditorItem, EditorSection } from "./editor-items";
 const TITLE_HEIGHT = 40;
 /** A section becomes current when its heading is this close to the top edge. */
 const SECTION_THRESHOLD = 32;
+/** `scrollToIndex` stops short of the end by the padding of the list's footer. */
+const END_THRESHOLD = 24;
 
 export type EditorListRef = RefObject<FlashListRef<EditorItem> | null>;
 
@@ -52,8 +54,8 @@ export function useEditorScroll(listRef: EditorListRef, items: EditorItem[]): Ed
     const offset = nativeEvent.contentOffset.y;
     setIsTitleHidden(offset > TITLE_HEIGHT);
     // The last sections cannot reach the top edge, so at the end of the list the requested one is current.
-    const isAtEnd = offset > 0 && offset + nativeEvent.layoutMeasurement.height >= nativeEvent.contentSize.height - 1;
-    if (isAtEnd) {
+    const distanceToEnd = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height - offset;
+    if (offset > 0 && distanceToEnd <= END_THRESHOLD) {
       const isRequestedVisible = findSectionIndex(requestedSection.current) >= list.getFirstVisibleIndex();
       setCurrentSection(isRequestedVisible ? requestedSection.current : "photos");
     } else {
