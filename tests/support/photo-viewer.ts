@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
+import { yieldToEventLoop } from "@/domain/async";
 import { renderApp } from "./render-app";
 
 /** A 4:3 photo fills it exactly, so the view point (200, 150) is the image point (0.5, 0.5). */
@@ -24,16 +25,25 @@ export async function renderViewer(device, photo) {
 export async function startDrag(photo, [startX, startY]) {
   const gesture = createGestureController(`${photo.id}-drag`);
   let event = { x: startX, y: startY, translationX: 0, translationY: 0, velocityX: 0, velocityY: 0 };
-  await act(() => {
-    gesture.begin(event);
-    gesture.activate(event);
-  });
+  let isActive = false;
+  await act(async () => gesture.begin(event));
   return {
     moveTo([x, y], numberOfPointers = 1) {
       event = { ...event, x, y, translationX: x - startX, translationY: y - startY, numberOfPointers };
-      return act(async () => gesture.update(event));
+      return act(async () => {
+        if (!isActive) {
+          isActive = true;
+          gesture.activate(event);
+        }
+        gesture.update(event);
+      });
     },
-    release: () => act(async () => gesture.end(event)),
+    release: () =>
+      act(async () => {
+        gesture.end(event);
+        // The result reaches the JavaScript thread in a later task.
+        await yieldToEventLoop();
+      }),
   };
 }
 

@@ -73,6 +73,18 @@ describe("drawing", () => {
     expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
   });
 
+  test("the finger that stays down after a pinch does not draw", async () => {
+    const { photo } = await openViewer();
+    await press("Arrow");
+    const drag = await startDrag(photo, [100, 100]);
+    await pinchPhoto(photo, [200, 150], 2);
+
+    await drag.moveTo([150, 150]);
+    await drag.release();
+
+    expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
+  });
+
   test("without a tool a drag turns the page and draws nothing", async () => {
     const { photo, expectStored } = await openViewer();
 
@@ -244,7 +256,7 @@ describe("after a failed save", () => {
 
     await press("Discard");
 
-    await waitUntilGone("1 of 2");
+    await waitFor(() => expect(screen.queryByText("1 of 2")).toBeNull());
   });
 });
 

@@ -44,7 +44,7 @@ type DragMode = "draw" | "move" | "pan" | "swipe";
 
 /** One finger moves the selected mark, draws, pans a zoomed photo or turns the page, in that order. Two always pan. */
 export function useDragGesture(state: PageState, options: DragOptions): PanGesture {
-  const { layout, metrics, zoom, shapes, draftShape, draftIndex } = state;
+  const { layout, metrics, zoom, hasPinched, shapes, draftShape, draftIndex } = state;
   const { testID, pager, tool, color, selectedIndex, onCommitShape } = options;
   const { position, index, pageCount, onIndexChange } = pager;
   const pageWidth = layout.view.width;
@@ -105,11 +105,12 @@ export function useDragGesture(state: PageState, options: DragOptions): PanGestu
     averageTouches: true,
     onBegin: (event) => {
       "worklet";
+      hasPinched.set(false);
       touchOrigin.set({ x: event.x, y: event.y });
     },
     onActivate: (event) => {
       "worklet";
-      mode.set(event.numberOfPointers > 1 ? "pan" : startDrag());
+      mode.set(event.numberOfPointers > 1 || hasPinched.get() ? "pan" : startDrag());
       updateDraft(event);
     },
     onUpdate: (event) => {

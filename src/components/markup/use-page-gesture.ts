@@ -24,7 +24,7 @@ interface PageGestureOptions extends DragOptions {
 
 /** Combines the drag with pinch and double tap, which zoom, and the single tap, which selects. */
 export function usePageGesture(state: PageState, options: PageGestureOptions): ComposedGesture {
-  const { layout, metrics, zoom } = state;
+  const { layout, metrics, zoom, hasPinched } = state;
   const { testID, onTap } = options;
   const drag = useDragGesture(state, { ...options, testID: `${testID}-drag` });
 
@@ -32,6 +32,7 @@ export function usePageGesture(state: PageState, options: PageGestureOptions): C
     testID: `${testID}-pinch`,
     onUpdate: (event) => {
       "worklet";
+      hasPinched.set(true);
       // While one of the two fingers lifts, the focal point jumps to the other.
       if (event.numberOfPointers > 1) {
         zoom.set(scaleZoom(zoom.get(), event.scaleChange, { x: event.focalX, y: event.focalY }, layout));

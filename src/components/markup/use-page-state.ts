@@ -11,6 +11,8 @@ export interface PageState {
   layout: ViewLayout;
   metrics: MarkupMetrics;
   zoom: SharedValue<Zoom>;
+  /** Whether the current touch has pinched. The finger that stays down afterwards must not draw. */
+  hasPinched: SharedValue<boolean>;
   /** A finished drag updates it at once, so that the mark does not blink while React catches up. */
   shapes: SharedValue<MarkupShape[]>;
   /** The shape under the finger. */
@@ -22,6 +24,7 @@ export interface PageState {
 export function usePageState(image: Size, view: Size, markup: MarkupShape[], font: SkFont): PageState {
   const { width, height } = image;
   const zoom = useSharedValue(NO_ZOOM);
+  const hasPinched = useSharedValue(false);
   const shapes = useSharedValue(markup);
   const draftShape = useSharedValue<MarkupShape | null>(null);
   const draftIndex = useSharedValue<number | null>(null);
@@ -31,5 +34,5 @@ export function usePageState(image: Size, view: Size, markup: MarkupShape[], fon
   }, [markup, shapes]);
 
   const size = getCanvasSize({ width, height });
-  return { layout: { view, image: size }, metrics: { size, font }, zoom, shapes, draftShape, draftIndex };
+  return { layout: { view, image: size }, metrics: { size, font }, zoom, hasPinched, shapes, draftShape, draftIndex };
 }
