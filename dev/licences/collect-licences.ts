@@ -20,11 +20,15 @@ const UNSHIPPED_PACKAGES = [
   /^@babel\/(?!runtime$)/,
   /^@expo\/(cli|config|env|fingerprint|image-utils|local-build-cache-provider|metro$|metro-config|plist|require-utils)/,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
-  /^@(jridgewell|radix-ui|tailwindcss|types)\//,
+  /^@(jridgewell|tailwindcss|types)\//,
+  /^@radix-ui\/react-tabs$/,
   /^(babel-preset-expo|expo-modules-autolinking|expo-modules-cli|metro-source-map|hermes-compiler|flow-parser)$/,
   /^(canvaskit-wasm|convert-source-map|lightningcss|react-devtools-core|tailwindcss|tinyglobby|ws|xml2js|yargs)$/,
   /^react-native-skia-apple-(macos|tvos)$/,
 ];
+
+/** In the bundle through Metro and through an optional dependency, so no `dependencies` field leads to them. */
+const IMPLICIT_PACKAGES = ["@react-native/js-polyfills", "react-native-haptic-feedback"];
 
 function readText(path: string): string {
   return readFileSync(join(REPOSITORY_ROOT, path), "utf8").replaceAll("\r\n", "\n").trim();
@@ -53,7 +57,7 @@ function readPackageNotice(path: string, { license: licence = "Unspecified" }: L
 
 function listPackageNotices(): Notice[] {
   const packages: Record<string, LockedPackage> = JSON.parse(readText("package-lock.json")).packages;
-  const paths = new Set([""]);
+  const paths = new Set(["", ...IMPLICIT_PACKAGES.map((name) => resolveLockedPath(packages, ".", name))]);
   // Iterating a Set also visits the entries that the loop adds.
   for (const path of paths) {
     Object.keys(packages[path]?.dependencies ?? {})
