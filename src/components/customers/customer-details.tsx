@@ -12,6 +12,9 @@ import { Row } from "../ui/row";
 import { Text } from "../ui/text";
 import { CustomerAvatar } from "./customer-avatar";
 
+/** A longer name is set smaller, so that the contact details stay on screen. */
+const MAX_TITLE_LENGTH = 36;
+
 interface CustomerDetailsProps {
   customer: Customer;
   onEdit: () => void;
@@ -32,7 +35,11 @@ export function CustomerDetails({ customer, onEdit }: CustomerDetailsProps): Rea
     <View className="gap-5">
       <View className="items-center gap-1 px-2">
         <CustomerAvatar name={name} size="hero" />
-        <Text role="heading" variant="title" className="mt-2.5 max-w-full text-center">
+        <Text
+          role="heading"
+          variant={name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+          className="mt-2.5 max-w-full text-center"
+        >
           {name}
         </Text>
         {contactPerson !== null && (

@@ -118,7 +118,7 @@ test("the picker creates a customer without leaving the job", async () => {
 
   await press(/Add customer/);
   await enterText("Search customers", "Ferry Café");
-  await press("Add “Ferry Café”");
+  await press(/Add “Ferry Café”/);
   await press("Save customer");
 
   await waitUntilGone("Choose a customer");

@@ -21,7 +21,13 @@ interface DeleteCustomerSheetProps {
 export function DeleteCustomerSheet({ isOpen, customer, jobCount, onClose }: DeleteCustomerSheetProps): ReactElement {
   const { t } = useTranslation(["customers", "common"]);
   const context = useServiceContext();
-  const deletion = useAppMutation({ mutationFn: () => deleteCustomer(context, customer.id), onSuccess: navigateBack });
+  const deletion = useAppMutation({ mutationFn: () => deleteCustomer(context, customer.id) });
+
+  /** Leaves first, so that the page does not turn into "not found" while it slides away. */
+  function confirmDeletion(): void {
+    navigateBack();
+    deletion.mutate();
+  }
 
   if (jobCount > 0) {
     return (
@@ -43,7 +49,7 @@ export function DeleteCustomerSheet({ isOpen, customer, jobCount, onClose }: Del
       title={t("delete.title", { name: customer.name })}
       message={t("delete.message")}
       confirmLabel={t("common:actions.delete")}
-      onConfirm={() => deletion.mutate()}
+      onConfirm={confirmDeletion}
       onClose={onClose}
     />
   );

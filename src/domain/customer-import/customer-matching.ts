@@ -2,13 +2,13 @@ import type { CustomerFields } from "../customer";
 import { cleanCellText } from "./cell-text";
 
 /** The identifying fields in lower case; "" stands for an empty field. */
-export interface MatchKeys {
+interface MatchKeys {
   name: string;
   email: string;
   externalRef: string;
 }
 
-export interface MatchIndex<Item> {
+interface MatchIndex<Item> {
   add(item: Item, keys: MatchKeys): void;
   /** The items with the same `externalRef` or, when there is none, with the same name and email. */
   findMatches(keys: MatchKeys): { items: Item[]; isByRef: boolean };

@@ -1,7 +1,7 @@
 import { UserError } from "../errors";
 
 /** Offered to the user for a file that is not UTF-8. */
-export const LEGACY_ENCODINGS = ["windows-1252", "windows-1250"] as const;
+const LEGACY_ENCODINGS = ["windows-1252", "windows-1250"] as const;
 export type LegacyEncoding = (typeof LEGACY_ENCODINGS)[number];
 
 const SAMPLE_WORD_COUNT = 8;

@@ -14,7 +14,7 @@ interface StreamingEntry extends JSZip.JSZipObject {
   internalStream(type: "uint8array"): JSZip.JSZipStreamHelper<Uint8Array>;
 }
 
-export interface UnzippedWorkbook {
+interface UnzippedWorkbook {
   /** A ZIP file of the XML parts without compression, so that reading it inflates nothing. */
   bytes: Uint8Array;
   /** The highest row number of any sheet. */
