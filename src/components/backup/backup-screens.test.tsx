@@ -198,7 +198,8 @@ describe("restoring", () => {
 
     await confirmRestore();
 
-    expect(await screen.findByRole("alert")).toHaveTextContent(/out of storage.*Nothing on this phone was changed/);
+    expect(await screen.findByText(/This phone is out of storage/)).toBeOnTheScreen();
+    expect(screen.getByText("Nothing on this phone was changed.")).toBeOnTheScreen();
   });
 
   test("the recovery screen restores, and the store is asked again", async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { DataCounts } from "@/db/data-counts";
 import { useFormatter } from "@/hooks/use-language";
 import { RowGroup } from "../ui/card";
@@ -15,6 +15,8 @@ const COUNT_ROWS = [
 ] as const;
 
 const CELL_CLASSES = "w-[26%] text-right tabular-nums";
+/** In a narrower window, two columns leave no room for both an icon and a long label. */
+const MIN_WIDTH_FOR_ICONS = 380;
 
 interface CountColumn {
   title: string;
@@ -26,6 +28,7 @@ interface CountColumn {
 export function CountTable({ columns }: { columns: CountColumn[] }): ReactElement {
   const { t } = useTranslation("backup");
   const { formatNumber } = useFormatter();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS || columns.length === 1;
   const formatCount = (count: number | undefined): string => (count === undefined ? "–" : formatNumber(count));
 
   return (
@@ -49,8 +52,12 @@ export function CountTable({ columns }: { columns: CountColumn[] }): ReactElemen
           ].join(", ")}
           className="min-h-[52px] flex-row items-center px-3.5 py-2"
         >
-          <IconTile name={icon} tone="info" />
-          <Text className="ml-3 flex-1">{t(`counts.${key}`)}</Text>
+          {hasIcons && (
+            <View className="mr-3">
+              <IconTile name={icon} tone="info" />
+            </View>
+          )}
+          <Text className="flex-1">{t(`counts.${key}`)}</Text>
           {columns.map(({ title, counts }, index) => (
             <Text
               key={title}
