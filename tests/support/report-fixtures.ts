@@ -5,7 +5,6 @@ import { getDefaultSections } from "@/domain/report/report-options";
 import { createId } from "@/services/create-id";
 import { signReport } from "@/services/reports/pending-report";
 import { prepareReport } from "@/services/reports/prepare-report";
-import { getStoredFileUri } from "@/services/storage/stored-files";
 import { createTemporaryFileUri } from "@/services/storage/temporary-files";
 
 const DEFECT_DEFAULTS = {
@@ -49,10 +48,6 @@ export async function createTestPng() {
 export async function signTestReport(context, prepared, signing = {}) {
   const defaults = { signerName: "Alex Morgan", remarks: "", signaturePng: await createTestPng() };
   return signReport(context, prepared, { ...defaults, ...signing });
-}
-
-export function readReportBytes(context, report) {
-  return context.device.files.readBytes(getStoredFileUri(context, report.pdfPath));
 }
 
 /** Replaces Chromium with a printer of blank pages, as many as `getPageCount(requestedCount)` resolves to. */

@@ -7,7 +7,6 @@ import { getJobSections } from "@/db/job-sections";
 import { getRequiredJob } from "@/db/jobs";
 import { listJobPhotos } from "@/db/photos";
 import { UserError } from "@/domain/errors";
-import type { ReportType } from "@/domain/report";
 import type { PreparedReport } from "@/domain/report/report-content";
 import type { ReportOptions } from "@/domain/report/report-options";
 import { waitForPhotoQueue } from "../photos/photo-queue";
@@ -18,14 +17,6 @@ import type { ReportSource } from "./content/report-source";
 /** Without vowels, so that no word forms, and without 0, 1 and L, which are misread. */
 const REPORT_NUMBER_ALPHABET = "23456789BCDFGHJKMNPQRSTVWXYZ";
 const REPORT_NUMBER_RANDOM_LENGTH = 4;
-
-/** Its message says what to add. */
-export class EmptyReportError extends UserError {
-  constructor(type: ReportType) {
-    super(`document:errors.empty.${type}`);
-    this.name = "EmptyReportError";
-  }
-}
 
 /** The suffix is random, not a counter, so that neither a restore nor a second phone repeats a number. */
 function createReportNumber({ device }: ServiceContext, date: Date): string {
@@ -44,7 +35,10 @@ async function readReportSource(reader: SqlReader, jobId: string): Promise<Repor
   };
 }
 
-/** Builds the report's content, under a new report number, once the job's queued photos are stored. */
+/**
+ * Builds the report's content, under a new report number, once the job's queued photos are stored.
+ * An empty report rejects with a `UserError` that says what to add.
+ */
 export async function prepareReport(
   context: ServiceContext,
   jobId: string,
@@ -57,7 +51,7 @@ export async function prepareReport(
   const reportNumber = createReportNumber(context, now);
   const content = buildReportContent(source, options, { reportNumber, issuedAt: now.toISOString() });
   if (content.sections.length === 0) {
-    throw new EmptyReportError(options.type);
+    throw new UserError(`document:errors.empty.${options.type}`);
   }
   return { jobId, jobRevision: source.job.revision, content };
 }
