@@ -64,7 +64,7 @@ test("grid, selection, pairing and reordering", async ({ preview }) => {
   await saveScreenshot("photos-reorder");
   await press(t("common:actions.done"));
 
-  await press(new RegExp(`^${t("editor:sections.defects")}`), "tab");
+  await press(new RegExp(`^${t("editor:defects.pill")}`), "tab");
   await press(/Cracked plaster/);
   await press(t("editor:defects.fromJob"));
   await getCell(preview, 1, "checkbox").click();
@@ -84,7 +84,7 @@ test("camera denied, importing and an unreadable file", async ({ page, preview }
 
   await page.evaluate(() => (window.createImageBitmap = () => new Promise(() => undefined)));
   await importFiles(preview, demoFiles.slice(1, 3));
-  await preview.getControl(t("photos:actions.stop")).scrollIntoViewIfNeeded();
+  await page.getByLabel(t("photos:cell.queued")).last().scrollIntoViewIfNeeded();
   await saveScreenshot("photos-importing");
 });
 

@@ -66,6 +66,14 @@ export function PairPhotosSheet({ isOpen, photos, onClose, onPaired }: PairPhoto
         pair && <Button label={t("pair.confirm")} isLoading={pairing.isPending} onPress={() => pairing.mutate(pair)} />
       }
     >
+      {replacesPair && (
+        <Banner
+          tone="info"
+          icon="information-circle"
+          title={t("pair.replacesPair")}
+          message={t("pair.replacesPairMessage")}
+        />
+      )}
       {pair && (
         <>
           <PairComparison pair={pair} />
@@ -76,14 +84,6 @@ export function PairPhotosSheet({ isOpen, photos, onClose, onPaired }: PairPhoto
             onPress={() => setSwappedPair({ before: pair.after, after: pair.before })}
           />
         </>
-      )}
-      {replacesPair && (
-        <Banner
-          tone="info"
-          icon="information-circle"
-          title={t("pair.replacesPair")}
-          message={t("pair.replacesPairMessage")}
-        />
       )}
     </Sheet>
   );
