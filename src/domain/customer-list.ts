@@ -41,8 +41,10 @@ export function buildCustomerIndex(customers: CustomerSummary[], language: Langu
 
 /** Keeps the customers whose fields contain every word of `query`, ignoring case and accents. */
 export function searchCustomers(customers: IndexedCustomer[], query: string): IndexedCustomer[] {
-  const terms = splitSearchTerms(query);
-  return customers.filter((customer) => terms.every((term) => customer.searchText.includes(term)));
+  return splitSearchTerms(query).reduce(
+    (matches, term) => matches.filter((customer) => customer.searchText.includes(term)),
+    customers,
+  );
 }
 
 /** Returns the first letters of the first two words of `name`. */
