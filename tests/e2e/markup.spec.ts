@@ -8,7 +8,8 @@ const EXPECTED_CENTER = { x: expect.closeTo(MARK_CENTER.x, 2), y: expect.closeTo
 
 /** Imports a grey photo into a new job and opens it. Returns the page position of `MARK_CENTER` before any zoom. */
 async function openGreyPhoto(preview, page, width, height) {
-  await preview.open("/?demo&billing=owned");
+  await preview.open("/?billing=owned");
+  await preview.press("Skip for now");
   await preview.press("New job");
   await preview.enterText("Title", "Crack survey");
   await preview.press("Create job");
@@ -55,8 +56,8 @@ async function findMarkInPdf(preview) {
   await preview.press(/Photo report/, "radio");
   await preview.press("Preview");
   const pdf = await preview.receiveSharedFile(() => preview.press("Finalise"));
-  // The company logo comes first.
-  return findRedMarkCenter((await readPdfImages(pdf.bytes)).at(-1));
+  const [image] = await readPdfImages(pdf.bytes);
+  return findRedMarkCenter(image);
 }
 
 for (const [format, width, height] of [
