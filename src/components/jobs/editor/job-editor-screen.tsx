@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import type { Job } from "@/domain/job";
 import { useDraftAutosave } from "@/hooks/use-drafts";
 import { JobFormSessionProvider, useJobForm, useJobFormSession, useJobFormSessionQuery } from "@/hooks/use-job-form";
@@ -25,6 +25,9 @@ import { SectionPills } from "./section-pills";
 import { useEditorScroll } from "./use-editor-scroll";
 import { hideUndoToast } from "./use-undo-toast";
 
+/** Below this width, in points at the default text size, the camera button needs the room of the Report icon. */
+const NARROW_WIDTH = 360;
+
 /** Opens a new defect for the photo that the viewer named in the route, then clears the parameter. */
 function useDefectFromPhoto(photoId: string | undefined): void {
   const session = useJobFormSession();
@@ -41,6 +44,8 @@ function JobEditor({ job, defectPhotoId }: { job: Job; defectPhotoId?: string })
   const { t } = useTranslation("editor");
   const session = useJobFormSession();
   const isWorksheet = useJobForm(({ form }) => form.details.kind === "worksheet");
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
   const grid = usePhotoGrid(session.jobId);
   const capture = usePhotoCapture(session.jobId, { onBeforeLaunch: session.flushDraft });
   const items = useEditorItems(isWorksheet, grid.rows);
@@ -82,10 +87,10 @@ function JobEditor({ job, defectPhotoId }: { job: Job; defectPhotoId?: string })
             <PhotoCaptureButtons capture={capture} />
             <Button
               variant="secondary"
-              icon="document-text"
+              icon={isNarrow ? undefined : "document-text"}
               label={t("report")}
               onPress={openReport}
-              className="px-4"
+              className={isNarrow ? "px-3" : "px-4"}
             />
           </View>
         )}
