@@ -42,6 +42,21 @@ async function drawSignature(preview) {
   }
 }
 
+function deleteArchivedPdfs(page) {
+  return page.evaluate(async () => {
+    async function deletePdfs(directory) {
+      for await (const entry of directory.values()) {
+        if (entry.kind === "directory") {
+          await deletePdfs(entry);
+        } else if (entry.name.endsWith(".pdf")) {
+          await directory.removeEntry(entry.name);
+        }
+      }
+    }
+    await deletePdfs(await navigator.storage.getDirectory());
+  });
+}
+
 test("a handover from the builder to the Archive", async ({ preview, page }) => {
   const { t, press, saveScreenshot } = preview;
   await openBuilder(preview, "/?demo", "Boiler swap");
@@ -56,7 +71,7 @@ test("a handover from the builder to the Archive", async ({ preview, page }) => 
   await preview.enterText(t("reports:setup.closingNote"), "Ten-year warranty registered. Two keys handed back.");
   await saveScreenshot("reports-closing-note-sheet");
   await press(t("common:actions.done"));
-  await saveScreenshot("reports-setup-scrolled");
+  await saveScreenshot("reports-setup-with-note");
 
   await openPreview(preview, page);
   await saveScreenshot("reports-preview");
@@ -110,6 +125,13 @@ test("a handover from the builder to the Archive", async ({ preview, page }) => 
   await saveScreenshot("archive-report-menu");
   await press(matchText(t("archive:actions.delete")));
   await saveScreenshot("archive-delete-sheet");
+  await press(t("common:actions.cancel"));
+  await press(t("common:actions.back"));
+
+  await deleteArchivedPdfs(page);
+  await press(/Gutter repair/);
+  await preview.getText(t("archive:file.altered")).waitFor();
+  await saveScreenshot("archive-report-altered");
 });
 
 test("a locked app, an empty report and a job that changed after signing", async ({ preview, page }) => {
@@ -135,7 +157,7 @@ test("a locked app, an empty report and a job that changed after signing", async
   await saveScreenshot("reports-signed-job-changed");
 });
 
-test("a first report, before the company details exist", async ({ preview }) => {
+test("a first report, without company details and with 25 reservations", async ({ preview, page }) => {
   const { t, press, saveScreenshot } = preview;
   await preview.open();
   await press(t("settings:prompt.skip"));
@@ -147,7 +169,18 @@ test("a first report, before the company details exist", async ({ preview }) => 
     t("jobs:newJob.titleLabel"),
     "Replace the guttering and both downpipes at the rear of the workshop",
   );
+  await press(matchText(t("common:jobKind.worksheet")), "radio");
   await press(t("jobs:newJob.create"));
+  for (let number = 1; number <= 25; number += 1) {
+    await preview.enterText(t("editor:workItems.add"), `Refix bracket ${number} and seal the joint behind it`);
+    await page.keyboard.press("Enter");
+  }
   await press(t("editor:report"));
   await saveScreenshot("reports-company-prompt");
+
+  await openPreview(preview, page);
+  await press(t("reports:preview.collectAcceptance"));
+  await saveScreenshot("reports-signature-25-reservations");
+  await drawSignature(preview);
+  await saveScreenshot("reports-signature-25-reservations-scrolled");
 });
