@@ -30,6 +30,7 @@ test("grid, selection, pairing and reordering", async ({ preview }) => {
   await press(/Boiler swap/);
   await press(new RegExp(`^${t("photos:grid.title")}`), "tab");
   await getCell(preview, 6).hover();
+  await getCell(preview, 6).locator("img").first().waitFor();
   await saveScreenshot("photos-grid");
 
   await press(t("photos:actions.select"));

@@ -63,7 +63,17 @@ export function PairPhotosSheet({ isOpen, photos, onClose, onPaired }: PairPhoto
         <IconButton icon="close" variant="secondary" label={t("common:actions.close")} onPress={closeSheet} />
       }
       footer={
-        pair && <Button label={t("pair.confirm")} isLoading={pairing.isPending} onPress={() => pairing.mutate(pair)} />
+        pair && (
+          <>
+            <Button
+              variant="secondary"
+              icon="swap-horizontal"
+              label={t("actions.swap")}
+              onPress={() => setSwappedPair({ before: pair.after, after: pair.before })}
+            />
+            <Button label={t("pair.confirm")} isLoading={pairing.isPending} onPress={() => pairing.mutate(pair)} />
+          </>
+        )
       }
     >
       {replacesPair && (
@@ -74,17 +84,7 @@ export function PairPhotosSheet({ isOpen, photos, onClose, onPaired }: PairPhoto
           message={t("pair.replacesPairMessage")}
         />
       )}
-      {pair && (
-        <>
-          <PairComparison pair={pair} />
-          <Button
-            variant="card"
-            icon="swap-horizontal"
-            label={t("actions.swap")}
-            onPress={() => setSwappedPair({ before: pair.after, after: pair.before })}
-          />
-        </>
-      )}
+      {pair && <PairComparison pair={pair} />}
     </Sheet>
   );
 }

@@ -32,8 +32,8 @@ function pauseResizing() {
 function ignoreSortablesWarnings() {
   const { warn } = console;
   const pattern = /Dependencies should only be used on the web|animatedRef is not initialized in useScrollOffset/;
-  console.warn = (...values) => pattern.test(values[0]) || warn(...values);
-  addCleanup("test", () => (console.warn = warn));
+  const spy = jest.spyOn(console, "warn").mockImplementation((...values) => pattern.test(values[0]) || warn(...values));
+  addCleanup("test", () => spy.mockRestore());
 }
 
 describe("adding photos", () => {
