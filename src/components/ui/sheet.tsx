@@ -121,7 +121,7 @@ function SheetPanel(props: SheetProps): ReactElement {
           </FrozenContent>
         </Animated.View>
       </KeyboardAvoidingView>
-      {isOpen && <ToastHost />}
+      {isOpen && <ToastHost edge="top" />}
     </View>
   );
 }

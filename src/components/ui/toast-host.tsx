@@ -14,7 +14,8 @@ const TOAST_DURATION_MS = 6000;
 /** Clears a tab bar or a bottom bar. */
 const BOTTOM_OFFSET = 80;
 
-export function ToastHost(): ReactElement | null {
+/** A sheet uses the top edge, where the toast does not cover its fields. */
+export function ToastHost({ edge = "bottom" }: { edge?: "top" | "bottom" }): ReactElement | null {
   const { t } = useTranslation();
   const hostId = useId();
   const insets = useSafeAreaInsets();
@@ -35,10 +36,12 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   const { message, kind, action } = toast;
+  const position = edge === "top" ? { top: insets.top + 8 } : { bottom: Math.max(insets.bottom, 12) + BOTTOM_OFFSET };
   return (
     <KeyboardStickyView
+      enabled={edge === "bottom"}
       offset={{ opened: insets.bottom }}
-      style={{ position: "absolute", left: 16, right: 16, bottom: Math.max(insets.bottom, 12) + BOTTOM_OFFSET }}
+      style={{ position: "absolute", left: 16, right: 16, ...position }}
     >
       <ScopedTheme theme="dark">
         <Animated.View entering={FadeInDown.duration(180)}>
