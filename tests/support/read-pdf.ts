@@ -1,5 +1,10 @@
 import { extractImages, extractText, getDocumentProxy } from "unpdf";
 
+// PDF.js trims its font buffers with this method, which Node 20 lacks.
+ArrayBuffer.prototype.transferToFixedLength ??= function (byteLength) {
+  return this.slice(0, byteLength);
+};
+
 /** Returns each page's text with white space collapsed, and the whole text. */
 export async function readPdfText(bytes) {
   const { text } = await extractText(await getDocumentProxy(new Uint8Array(bytes)));
