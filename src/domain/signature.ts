@@ -1,4 +1,4 @@
-export const MIN_SIGNATURE_POINT_COUNT = 20;
+const MIN_SIGNATURE_POINT_COUNT = 20;
 export const SIGNATURE_INK_COLOR = "#14213D";
 /** In pad points. */
 export const SIGNATURE_STROKE_WIDTH = 2.6;
