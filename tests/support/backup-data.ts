@@ -18,7 +18,7 @@ import { prepareReport } from "@/services/reports/prepare-report";
 import { getStoredFileUri, stageFile } from "@/services/storage/stored-files";
 import { createTestCustomer, createTestJob } from "./fixtures";
 
-const TIME = "2026-12-10T09:32:00.000Z";
+const TIME = "2025-01-10T09:32:00.000Z";
 const ARROW = { type: "arrow", color: "red", start: { x: 0.1, y: 0.2 }, end: { x: 0.7, y: 0.6 } };
 
 function drawImage(format, background) {

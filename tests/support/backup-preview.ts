@@ -1,4 +1,4 @@
-export const PASSWORD = "site2024!";
+const PASSWORD = "site2024!";
 
 export async function enterNewPassword(preview, repeatedPassword = PASSWORD) {
   await preview.enterText(preview.t("backup:password.newLabel", { minLength: 8 }), PASSWORD);
