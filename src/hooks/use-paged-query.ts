@@ -3,7 +3,7 @@ import type { ServiceContext } from "@/services/service-context";
 import { useDatabaseQueryOptions } from "./use-database-query";
 import { useServiceContext } from "./use-services";
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 
 /** Like `useDatabaseQuery`, for a list that loads a page at a time. `data` holds the rows of all loaded pages. */
 export function usePagedQuery<Row>(

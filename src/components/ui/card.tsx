@@ -6,7 +6,7 @@ export function Card({ className, ...props }: ViewProps): ReactElement {
   return <View className={cn("overflow-hidden rounded-card border-continuous bg-card", className)} {...props} />;
 }
 
-export function Separator(): ReactElement {
+function Separator(): ReactElement {
   return <View className="ml-3.5 h-px bg-border" />;
 }
 

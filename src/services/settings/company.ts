@@ -6,7 +6,7 @@ import { COMPANY_LIMITS, companyFieldsSchema, type CompanyFields } from "@/domai
 import { UserError, type MessageKey } from "@/domain/errors";
 import type { Company } from "@/domain/settings";
 import type { ServiceContext } from "../service-context";
-import type { FileDirectory } from "../storage/data-directory";
+import type { FileDirectory } from "@/domain/stored-path";
 import { deleteScheduledFiles, stageFile } from "../storage/stored-files";
 
 /** For an image, undefined keeps the stored one and null removes it. */

@@ -5,8 +5,6 @@ import { FILE_DIRECTORIES } from "@/domain/stored-path";
 import { deleteAllPhotoCopies } from "../photos/photo-copies-directory";
 import type { ServiceContext } from "../service-context";
 
-export type { FileDirectory } from "@/domain/stored-path";
-
 const MARKER_FILE_NAME = "committed";
 const KEY_BYTE_LENGTH = 32;
 
