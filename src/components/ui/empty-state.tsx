@@ -3,41 +3,23 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useErrorMessage } from "@/hooks/use-language";
 import { Button } from "./button";
-import { IconTile, type IconName } from "./icon";
-import { Text } from "./text";
-import type { Tone } from "./tone";
+import { Hero, type HeroProps } from "./hero";
+import type { IconName } from "./icon";
 
-interface EmptyStateProps {
-  icon: IconName;
-  tone?: Tone;
-  title: string;
-  message: string;
+interface EmptyStateProps extends HeroProps {
   action?: { label: string; icon?: IconName; onPress: () => void };
   children?: ReactNode;
 }
 
 /** Fills its parent, centred, and scrolls when large text does not fit. */
-export function EmptyState({
-  icon,
-  tone = "primary",
-  title,
-  message,
-  action,
-  children,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ action, children, ...heroProps }: EmptyStateProps): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       className="flex-1"
       contentContainerClassName="grow items-center justify-center px-6 pb-28 pt-6"
     >
-      <IconTile name={icon} tone={tone} size="hero" />
-      <Text role="heading" variant="title" className="mt-5 text-center">
-        {title}
-      </Text>
-      <Text tone="muted" className="mt-2 text-center">
-        {message}
-      </Text>
+      <Hero {...heroProps} />
       {children && <View className="mt-4 self-stretch">{children}</View>}
       {action && <Button label={action.label} icon={action.icon} onPress={action.onPress} className="mt-6 px-7" />}
     </ScrollView>

@@ -75,14 +75,14 @@ function SheetPanel(props: SheetProps): ReactElement {
 
   return (
     <View className={cn("flex-1", !isOpen && "pointer-events-none")}>
-      <Animated.View className="absolute inset-0 bg-black/45" style={backdropStyle}>
-        <Pressable role="button" aria-label={t("actions.close")} onPress={onClose} className="flex-1" />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={{ flex: 1, justifyContent: "flex-end", paddingTop: insets.top + 24, pointerEvents: "box-none" }}
-      >
+      <Animated.View className="absolute inset-0 bg-black/45" style={backdropStyle} />
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
+        <Pressable
+          role="button"
+          aria-label={t("actions.close")}
+          onPress={onClose}
+          style={{ minHeight: insets.top + 24, flexGrow: layout === "fill" ? 0 : 1 }}
+        />
         <Animated.View
           onAccessibilityEscape={onClose}
           className={cn("shrink rounded-t-sheet border-continuous bg-sheet", layout === "fill" && "grow")}
