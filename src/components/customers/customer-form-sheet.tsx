@@ -5,7 +5,7 @@ import { useAppMutation } from "@/hooks/use-app-mutation";
 import { useServiceContext } from "@/hooks/use-services";
 import { createCustomer, updateCustomer } from "@/services/customers/save-customer";
 import { Button } from "../ui/button";
-import { ConfirmSheet } from "../ui/confirm-sheet";
+import { DiscardChangesSheet } from "../ui/discard-changes-sheet";
 import { Sheet } from "../ui/sheet";
 import { useDeferredAction } from "../ui/use-deferred-action";
 import { CustomerForm } from "./customer-form";
@@ -72,14 +72,7 @@ export function CustomerFormSheet({
         onChange={(fieldName, text) => setEdits((previousEdits) => ({ ...previousEdits, [fieldName]: text }))}
         onSubmit={submitForm}
       />
-      <ConfirmSheet
-        isOpen={isDiscardOpen}
-        title={t("common:discardChanges.title")}
-        message={t("common:discardChanges.message")}
-        confirmLabel={t("common:discardChanges.confirm")}
-        onConfirm={onClose}
-        onClose={() => setIsDiscardOpen(false)}
-      />
+      <DiscardChangesSheet isOpen={isDiscardOpen} onDiscard={onClose} onClose={() => setIsDiscardOpen(false)} />
     </Sheet>
   );
 }

@@ -29,11 +29,11 @@ export const HEADER_NAMES = {
   lastName: `lastname familyname surname contactlastname nachname familienname nomdefamille apellido apellidos
     primerapellido segundoapellido vezeteknev csaladnev numedefamilie`,
   phone: `phone phonenumber phoneno phonevalue telephone telephonenumber telephoneno tel telno mobile mobilephone
-    mobilenumber mobileno cell cellphone landline contactnumber contactphone companymainphone
+    mobilenumber mobileno mob mobno cell cellphone landline contactnumber contactno contactphone companymainphone
     telefon telefonnummer telefonnr telnr rufnummer mobil mobiltelefon mobilnummer handy handynummer festnetz
     haupttelefon telefonfirma
     numerodetelephone ndetelephone telmobile portable telportable telephoneportable telephonemobile telephonefixe
-    telephonesociete
+    telfixe telephonesociete
     telefono tfno tlf movil telefonomovil celular numerodetelefono
     telefonszam telefonszamok mobilszam
     numardetelefon numartelefon nrtelefon nrtel telefonmobil`,
@@ -72,7 +72,7 @@ export const HEADER_QUALIFIERS = [
   `business work office primary main billing invoice mailing po customer client
     geschaftlich rechnungs bureau professionnelle principal defacturation trabajo szamlazasi munkahelyi`,
   `home privat domicile personnelle particular otthoni`,
-  `other secondary shipping delivery site sa weitere weiterer weiteres liefer autre delivraison szallitasi`,
+  `other secondary shipping delivery site job property sa weitere weiterer weiteres liefer autre delivraison szallitasi`,
 ];
 
 /** Hungarian puts the family name first. */

@@ -20,6 +20,8 @@ interface PossibleMatch {
 interface NewRow extends RowBase {
   action: "new";
   possibleMatch: PossibleMatch | null;
+  /** Set when the user has switched a `possibleNote` error to new. */
+  isPossibleNote?: boolean;
 }
 
 interface UpdateRow extends RowBase {
@@ -31,14 +33,12 @@ interface UpdateRow extends RowBase {
 
 interface ErrorRow extends RowBase {
   action: "error";
-  problem: RecordProblem | "severalMatches" | "repeatedRow";
+  problem: RecordProblem | "severalMatches" | "repeatedRow" | "possibleNote";
   /** Set for `repeatedRow`. */
   earlierRowNumber?: number;
 }
 
 export type PreviewRow = NewRow | UpdateRow | ErrorRow;
-
-type SwitchableRow = (NewRow | UpdateRow) & { possibleMatch: PossibleMatch };
 
 interface FieldChange {
   fieldName: CustomerFieldName;
@@ -74,7 +74,7 @@ export function buildImportPreview(records: ImportRecord[], customers: Customer[
   const earlierRowIndex = createMatchIndex<number>();
   const rowNumbersByCustomerId = new Map<string, number>();
 
-  return records.map(({ rowNumber, fields, problem }): PreviewRow => {
+  return records.map(({ rowNumber, fields, problem, isPossibleNote }): PreviewRow => {
     if (problem) {
       return { rowNumber, fields, action: "error", problem };
     }
@@ -96,6 +96,9 @@ export function buildImportPreview(records: ImportRecord[], customers: Customer[
       const possibleMatch = isByRef ? null : ({ customer, sharedField: "name" } as const);
       return { rowNumber, fields, action: "update", customer, possibleMatch };
     }
+    if (isPossibleNote) {
+      return { rowNumber, fields, action: "error", problem: "possibleNote" };
+    }
     const { items: similarCustomers, sharedField } = customerIndex.findSimilar(keys);
     const similarCustomer = similarCustomers.length === 1 ? similarCustomers[0] : undefined;
     const possibleMatch = similarCustomer ? { customer: similarCustomer, sharedField } : null;
@@ -108,26 +111,30 @@ export function getUpdatedCustomerIds(rows: PreviewRow[]): Set<string> {
   return new Set(rows.flatMap((row) => (row.action === "update" ? row.customer.id : [])));
 }
 
-/** A row cannot be switched to update a customer whom another row updates. */
-export function canSwitchRow(row: PreviewRow, updatedCustomerIds: Set<string>): row is SwitchableRow {
-  if (row.action === "error" || !row.possibleMatch) {
-    return false;
+/** Returns the row under its other action, or null when it has none. No row may update a customer of `updatedCustomerIds`. */
+export function getSwitchedRow(row: PreviewRow, updatedCustomerIds: Set<string>): PreviewRow | null {
+  const { rowNumber, fields } = row;
+  if (row.action === "error") {
+    return row.problem === "possibleNote"
+      ? { rowNumber, fields, action: "new", possibleMatch: null, isPossibleNote: true }
+      : null;
   }
-  return row.action === "update" || !updatedCustomerIds.has(row.possibleMatch.customer.id);
+  const { possibleMatch } = row;
+  if (row.action === "update") {
+    return possibleMatch && { rowNumber, fields, action: "new", possibleMatch };
+  }
+  if (row.isPossibleNote) {
+    return { rowNumber, fields, action: "error", problem: "possibleNote" };
+  }
+  return possibleMatch && !updatedCustomerIds.has(possibleMatch.customer.id)
+    ? { rowNumber, fields, action: "update", customer: possibleMatch.customer, possibleMatch }
+    : null;
 }
 
-/** Switches a row with a possible match between new and update. */
+/** Switches a possible match between new and update, and a possible note between error and new. */
 export function switchRowAction(rows: PreviewRow[], rowNumber: number): PreviewRow[] {
   const updatedCustomerIds = getUpdatedCustomerIds(rows);
-  return rows.map((row) => {
-    if (row.rowNumber !== rowNumber || !canSwitchRow(row, updatedCustomerIds)) {
-      return row;
-    }
-    const { fields, possibleMatch } = row;
-    return row.action === "new"
-      ? { rowNumber, fields, possibleMatch, action: "update", customer: possibleMatch.customer }
-      : { rowNumber, fields, possibleMatch, action: "new" };
-  });
+  return rows.map((row) => (row.rowNumber === rowNumber ? (getSwitchedRow(row, updatedCustomerIds) ?? row) : row));
 }
 
 export function countActions(rows: PreviewRow[]): Record<ImportAction, number> {

@@ -3,6 +3,7 @@ import { UserError } from "../errors";
 import { getUsedWidth } from "../spreadsheet/sheet";
 import { cleanCellText, isRoundedNumber } from "./cell-text";
 import { COLUMN_ROLES, hasNameColumn, type ColumnRole, type ImportColumn } from "./column-mapping";
+import { findNoteRowNumbers } from "./footer-rows";
 import type { ImportTable } from "./import-table";
 
 export type RecordProblem = "emptyName" | "extraCells" | "roundedNumber" | "overlongField";
@@ -12,6 +13,8 @@ export interface ImportRecord {
   rowNumber: number;
   fields: CustomerFields;
   problem: RecordProblem | null;
+  /** The row looks like a note below the table. */
+  isPossibleNote: boolean;
 }
 
 /** For each role, its column indices in order of preference. */
@@ -141,8 +144,10 @@ export function buildImportRecords(table: ImportTable): ImportRecord[] {
   const readFields = createFieldReader(table.columns);
   // In a CSV row that is wider than the header, an unquoted separator has moved values into the wrong columns.
   const maxWidth = table.sheet.name === null && table.headerRow ? table.headerRow.cells.length : Infinity;
+  const noteRowNumbers = findNoteRowNumbers(table.dataRows);
   return table.dataRows.map(({ rowNumber, cells }) => {
     const fields = readFields(cells);
-    return { rowNumber, fields, problem: findProblem(fields, getUsedWidth(cells) > maxWidth) };
+    const problem = findProblem(fields, getUsedWidth(cells) > maxWidth);
+    return { rowNumber, fields, problem, isPossibleNote: noteRowNumbers.has(rowNumber) };
   });
 }

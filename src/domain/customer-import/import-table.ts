@@ -8,6 +8,7 @@ import {
   type SheetRow,
 } from "../spreadsheet/sheet";
 import { suggestColumns, type ColumnRole, type ImportColumn } from "./column-mapping";
+import { isTotalRow } from "./footer-rows";
 import { detectHeaderRowNumber } from "./header-row";
 
 export interface ImportTable {
@@ -45,7 +46,7 @@ export function buildImportTable(
   }
   const headers = headerRow?.cells.slice(0, columnCount) ?? [];
   const isHeaderRepeat = createHeaderRepeatCheck(headers);
-  const dataRows = bodyRows.filter((row) => !isHeaderRepeat(row));
+  const dataRows = bodyRows.filter((row) => !isHeaderRepeat(row) && !isTotalRow(row));
   return { sheet, headerRow, dataRows, columns: suggestColumns(headers, dataRows, columnCount) };
 }
 

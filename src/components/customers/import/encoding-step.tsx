@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import type { EncodingSample } from "@/domain/spreadsheet/text-decoding";
 import type { CustomerImport } from "@/hooks/use-customer-import";
 import { RowGroup } from "../../ui/card";
+import { ErrorBanner } from "../../ui/error-banner";
 import { Row } from "../../ui/row";
 import { ScreenScrollView } from "../../ui/screen";
+import { StepHero } from "../../ui/step-hero";
 import { Text } from "../../ui/text";
-import { ImportErrorBanner } from "./import-error-banner";
-import { StepIntro } from "./step-intro";
 
 interface EncodingStepProps {
   flow: CustomerImport;
@@ -19,13 +19,8 @@ export function EncodingStep({ flow, bytes, samples }: EncodingStepProps): React
   const { t } = useTranslation("customers");
   return (
     <ScreenScrollView>
-      <StepIntro
-        icon="language"
-        tone="info"
-        title={t("import.encoding.title")}
-        message={t("import.encoding.message")}
-      />
-      <ImportErrorBanner error={flow.error} />
+      <StepHero icon="language" tone="info" title={t("import.encoding.title")} message={t("import.encoding.message")} />
+      <ErrorBanner error={flow.error} />
       <RowGroup>
         {samples.map(({ encoding, text }) => (
           <Row

@@ -7,7 +7,7 @@ import { Button } from "../../ui/button";
 import { RowGroup } from "../../ui/card";
 import { Row } from "../../ui/row";
 import { BottomBar, ScreenScrollView } from "../../ui/screen";
-import { StepIntro } from "./step-intro";
+import { StepHero } from "../../ui/step-hero";
 
 export function FileStep({ flow }: { flow: CustomerImport }): ReactElement {
   const { t } = useTranslation("customers");
@@ -16,14 +16,14 @@ export function FileStep({ flow }: { flow: CustomerImport }): ReactElement {
     <>
       <ScreenScrollView bottomInset={16}>
         {flow.error ? (
-          <StepIntro
+          <StepHero
             icon="alert-circle"
             tone="danger"
             title={t("import.start.failed")}
             message={getErrorMessage(flow.error)}
           />
         ) : (
-          <StepIntro icon="people" tone="primary" title={t("import.start.title")} message={t("import.start.message")} />
+          <StepHero icon="people" tone="primary" title={t("import.start.title")} message={t("import.start.message")} />
         )}
         <RowGroup>
           <Row

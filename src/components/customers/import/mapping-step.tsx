@@ -9,6 +9,7 @@ import type { CustomerImport } from "@/hooks/use-customer-import";
 import { Button } from "../../ui/button";
 import { Card, RowGroup } from "../../ui/card";
 import { Chip } from "../../ui/chip";
+import { ErrorBanner } from "../../ui/error-banner";
 import { Icon } from "../../ui/icon";
 import { PressableScale } from "../../ui/pressable-scale";
 import { Row } from "../../ui/row";
@@ -16,7 +17,6 @@ import { BottomBar, ScreenScrollView } from "../../ui/screen";
 import { SectionHeader } from "../../ui/section-header";
 import { SelectSheet } from "../../ui/select-sheet";
 import { Text } from "../../ui/text";
-import { ImportErrorBanner } from "./import-error-banner";
 import { buildSampleText } from "./sample-text";
 
 const NONE = "none";
@@ -106,7 +106,7 @@ export function MappingStep({ flow, table }: MappingStepProps): ReactElement {
   return (
     <>
       <ScreenScrollView bottomInset={16}>
-        <ImportErrorBanner error={flow.error ?? mappingError} />
+        <ErrorBanner error={flow.error ?? mappingError} />
         <HeaderRowCard flow={flow} table={table} />
         {columns.length > 0 && (
           <>

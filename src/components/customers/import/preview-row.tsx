@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MAX_CUSTOMER_FIELD_LENGTH, normalizeLine } from "@/domain/customer";
-import { listFieldChanges, type PreviewRow } from "@/domain/customer-import/import-preview";
+import { listFieldChanges, type ImportAction, type PreviewRow } from "@/domain/customer-import/import-preview";
 import { TextButton } from "../../ui/button";
 import { Chip } from "../../ui/chip";
 import { Text } from "../../ui/text";
@@ -30,11 +30,12 @@ function describeRow(row: PreviewRow, t: TFunction<"customers">): string {
 
 interface PreviewRowViewProps {
   row: PreviewRow;
-  canSwitch: boolean;
+  /** The action that `onSwitch` gives the row. Null when it cannot be switched. */
+  otherAction: ImportAction | null;
   onSwitch: () => void;
 }
 
-export function PreviewRowView({ row, canSwitch, onSwitch }: PreviewRowViewProps): ReactElement {
+export function PreviewRowView({ row, otherAction, onSwitch }: PreviewRowViewProps): ReactElement {
   const { t } = useTranslation("customers");
   const name = row.action === "update" ? row.customer.name : row.fields.name;
   const description = describeRow(row, t);
@@ -69,9 +70,9 @@ export function PreviewRowView({ row, canSwitch, onSwitch }: PreviewRowViewProps
             </Text>
           )}
         </View>
-        {canSwitch && (
+        {otherAction && (
           <TextButton
-            label={row.action === "new" ? t("import.preview.switchToUpdate") : t("import.preview.switchToNew")}
+            label={t(`import.preview.switchTo.${otherAction}`)}
             onPress={onSwitch}
             className="-mt-2 self-start"
           />

@@ -4,23 +4,24 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { listFilledColumns } from "@/domain/customer-import/column-mapping";
 import {
-  canSwitchRow,
   countActions,
+  getSwitchedRow,
   getUpdatedCustomerIds,
   type ImportAction,
   type PreviewRow,
 } from "@/domain/customer-import/import-preview";
 import type { ImportTable } from "@/domain/customer-import/import-table";
 import type { CustomerImport } from "@/hooks/use-customer-import";
+import { useFormatter } from "@/hooks/use-language";
 import { Button, TextButton } from "../../ui/button";
 import { Card, GroupedCell } from "../../ui/card";
+import { ErrorBanner } from "../../ui/error-banner";
 import { ProgressCard } from "../../ui/progress-card";
 import { Row } from "../../ui/row";
 import { BottomBar } from "../../ui/screen";
 import { SectionHeader } from "../../ui/section-header";
 import { Text } from "../../ui/text";
 import { ActionFilter } from "./action-filter";
-import { ImportErrorBanner } from "./import-error-banner";
 import { PreviewRowView } from "./preview-row";
 
 /** A smaller import ends before its progress could be read. */
@@ -34,13 +35,17 @@ interface PreviewStepProps {
 
 function ApplyBar({ flow, rows }: Omit<PreviewStepProps, "table">): ReactElement {
   const { t } = useTranslation(["customers", "common"]);
+  const { formatNumber } = useFormatter();
   const { progress } = flow;
   if (progress && rows.length >= MIN_ROW_COUNT_FOR_PROGRESS) {
     return (
       <BottomBar>
         <ProgressCard
           title={t("import.preview.saving")}
-          detail={t("common:progress", { ...progress })}
+          detail={t("common:progress", {
+            completedCount: formatNumber(progress.completedCount),
+            totalCount: formatNumber(progress.totalCount),
+          })}
           fraction={progress.completedCount / progress.totalCount}
         />
         <Button variant="secondary" label={t("common:actions.cancel")} onPress={flow.cancel} />
@@ -49,7 +54,7 @@ function ApplyBar({ flow, rows }: Omit<PreviewStepProps, "table">): ReactElement
   }
   return (
     <BottomBar>
-      <ImportErrorBanner error={flow.error} />
+      <ErrorBanner error={flow.error} />
       <Button
         label={t("import.preview.apply")}
         disabled={rows.every((row) => row.action === "error")}
@@ -110,7 +115,7 @@ export function PreviewStep({ flow, table, rows }: PreviewStepProps): ReactEleme
           <GroupedCell isFirst={index === 0} isLast={index === visibleRows.length - 1}>
             <PreviewRowView
               row={row}
-              canSwitch={canSwitchRow(row, updatedCustomerIds)}
+              otherAction={getSwitchedRow(row, updatedCustomerIds)?.action ?? null}
               onSwitch={() => flow.switchRow(row.rowNumber)}
             />
           </GroupedCell>

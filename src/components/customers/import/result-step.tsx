@@ -7,8 +7,8 @@ import { Button } from "../../ui/button";
 import { RowGroup } from "../../ui/card";
 import { Row } from "../../ui/row";
 import { BottomBar, ScreenScrollView } from "../../ui/screen";
+import { StepHero } from "../../ui/step-hero";
 import { Text } from "../../ui/text";
-import { StepIntro } from "./step-intro";
 
 const RESULT_ROWS = [
   { countName: "addedCount", icon: "person-add", tone: "success" },
@@ -23,7 +23,7 @@ export function ResultStep({ result }: { result: ImportResult }): ReactElement {
   return (
     <>
       <ScreenScrollView bottomInset={16}>
-        <StepIntro
+        <StepHero
           icon="checkmark-circle"
           tone="success"
           title={t("import.result.title")}

@@ -3,18 +3,18 @@ import { useTranslation } from "react-i18next";
 import type { Sheet } from "@/domain/spreadsheet/sheet";
 import type { CustomerImport } from "@/hooks/use-customer-import";
 import { RowGroup } from "../../ui/card";
+import { ErrorBanner } from "../../ui/error-banner";
 import { Row } from "../../ui/row";
 import { ScreenScrollView } from "../../ui/screen";
-import { ImportErrorBanner } from "./import-error-banner";
+import { StepHero } from "../../ui/step-hero";
 import { buildSampleText } from "./sample-text";
-import { StepIntro } from "./step-intro";
 
 export function SheetStep({ flow, sheets }: { flow: CustomerImport; sheets: Sheet[] }): ReactElement {
   const { t } = useTranslation("customers");
   return (
     <ScreenScrollView>
-      <StepIntro icon="albums" tone="success" title={t("import.sheet.title")} message={t("import.sheet.message")} />
-      <ImportErrorBanner error={flow.error} />
+      <StepHero icon="albums" tone="success" title={t("import.sheet.title")} message={t("import.sheet.message")} />
+      <ErrorBanner error={flow.error} />
       <RowGroup>
         {sheets.map((sheet) => (
           <Row
