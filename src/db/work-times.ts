@@ -1,6 +1,6 @@
 import type { SqlReader } from "./database";
 
-/** Whether a job, photo, report or customer was created or last changed in the open interval (`start`, `end`). */
+/** Whether a job, draft, photo, signature, report or customer was saved in the open interval (`start`, `end`). */
 export async function hasWorkBetween(reader: SqlReader, start: string | null, end: string | null): Promise<boolean> {
   const isInInterval = (column: string): string => `${column} > startTime AND (endTime IS NULL OR ${column} < endTime)`;
   // Adding a photo updates its job, so only the photos of recently updated jobs need a scan.
@@ -8,6 +8,8 @@ export async function hasWorkBetween(reader: SqlReader, start: string | null, en
     `SELECT CASE
        WHEN EXISTS (SELECT 1 FROM jobs WHERE ${isInInterval("updatedAt")}) THEN 1
        WHEN EXISTS (SELECT 1 FROM reports WHERE ${isInInterval("finalisedAt")}) THEN 1
+       WHEN EXISTS (SELECT 1 FROM pending_reports WHERE ${isInInterval("signedAt")}) THEN 1
+       WHEN EXISTS (SELECT 1 FROM drafts WHERE ${isInInterval("savedAt")}) THEN 1
        WHEN EXISTS (
          SELECT 1 FROM jobs WHERE updatedAt > startTime AND (
            ${isInInterval("createdAt")}

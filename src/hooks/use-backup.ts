@@ -1,6 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { getDataCounts, type DataCounts } from "@/db/data-counts";
+import { hasWorkBetween } from "@/db/work-times";
 import { yieldToEventLoop } from "@/domain/async";
 import { i18n } from "@/i18n/i18n";
 import { getBackupStatus, type BackupStatus } from "@/services/backup/backup-status";
@@ -21,6 +22,10 @@ export function useBackupStatus(): UseQueryResult<BackupStatus> {
 
 export function useDataCounts(): UseQueryResult<DataCounts> {
   return useDatabaseQuery(["dataCounts"], (context) => getDataCounts(context.database));
+}
+
+export function useHasWorkAfter(instant: string): UseQueryResult<boolean> {
+  return useDatabaseQuery(["hasWorkAfter", instant], (context) => hasWorkBetween(context.database, instant, null));
 }
 
 /** Describes the package of `jobId`, or the backup when it is null. */

@@ -2,7 +2,7 @@ import { useState } from "react";
 import type { ContainerProgress, ContainerTaskOptions } from "@/services/backup/progress";
 import { useAppMutation } from "./use-app-mutation";
 import { useCancellableTask } from "./use-cancellable-task";
-import { useDeviceServices } from "./use-services";
+import { useKeepAwake } from "./use-keep-awake";
 
 export interface ContainerTaskState {
   isRunning: boolean;
@@ -21,22 +21,18 @@ export function useContainerTask<Input, Result>(
   run: (options: ContainerTaskOptions, input: Input) => Promise<Result>,
   onSuccess: (result: Result) => void,
 ): ContainerTask<Input> {
-  const { system } = useDeviceServices();
   const task = useCancellableTask<ContainerProgress>();
   const [error, setError] = useState<Error | null>(null);
-  // A device that cannot stay awake must not fail the task.
-  const setKeepAwake = (isEnabled: boolean): Promise<void> => system.setKeepAwake(isEnabled).catch(() => undefined);
 
   const mutation = useAppMutation({
-    async mutationFn(input: Input) {
+    mutationFn(input: Input) {
       setError(null);
-      const options = task.start();
-      await setKeepAwake(true);
-      return run(options, input).finally(() => setKeepAwake(false));
+      return run(task.start(), input);
     },
     onSuccess,
     onError: setError,
   });
+  useKeepAwake(mutation.isPending);
 
   return { isRunning: mutation.isPending, progress: task.progress, error, cancel: task.cancel, start: mutation.mutate };
 }

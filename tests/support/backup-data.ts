@@ -15,6 +15,7 @@ import { loadJobForm, saveDraft } from "@/services/jobs/drafts";
 import { deletePhotos } from "@/services/photos/delete-photos";
 import { signReport } from "@/services/reports/pending-report";
 import { prepareReport } from "@/services/reports/prepare-report";
+import { saveReportDraft } from "@/services/reports/report-draft";
 import { getStoredFileUri, stageFile } from "@/services/storage/stored-files";
 import { createTestCustomer, createTestJob } from "./fixtures";
 
@@ -121,19 +122,20 @@ export async function createCompleteJob(context) {
 }
 
 /** Adds "Roof check" with a draft, a queued camera shot, and a signed report that still uses a deleted photo. */
-async function createUnfinishedJob(context) {
+export async function createUnfinishedJob(context) {
   const job = await createTestJob(context, { title: "Roof check" });
   const photo = await createSmallPhoto(context, job.id, { markup: [ARROW] });
-  const prepared = await prepareReport(context, job.id, {
+  const options = {
     type: "handover",
     paper: "A4",
     docLang: "de",
     sections: getDefaultSections("handover"),
-    photoIds: null,
+    excludedPhotoIds: [],
     photoSize: "medium",
     closingNote: "",
-  });
-  await signReport(context, prepared, {
+  };
+  await saveReportDraft(context, job.id, options);
+  await signReport(context, await prepareReport(context, job.id, options), {
     signerName: "Jo Weber",
     remarks: "",
     signaturePng: await drawImage("png", "black"),
@@ -147,6 +149,7 @@ async function createUnfinishedJob(context) {
   const filePath = await storeFile(context, "captures", "jpg", await drawImage("jpeg", "olive"));
   const shot = { id: createId(context.device), jobId: job.id, filePath, takenAt: TIME, beforePhotoId: null };
   await context.database.runTransaction((transaction) => insertPendingShot(transaction, shot));
+  return job;
 }
 
 /** Puts a row in every table of a backup, and a file in every directory. */
@@ -172,5 +175,8 @@ export async function readAllData(context) {
   for (const path of await listReferencedPaths(context.database, { tables, jobId: null })) {
     hashes[path] = await context.device.files.hashFile(getStoredFileUri(context, path));
   }
-  return { rows: await readAllRows(context.database, tables), hashes };
+  const rows = await readAllRows(context.database, tables);
+  // lastBackupAt is not comparable: a restore sets it to the time of its backup.
+  const settings = rows.settings.map((row) => ({ ...row, lastBackupAt: null }));
+  return { rows: { ...rows, settings }, hashes };
 }

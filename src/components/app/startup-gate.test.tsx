@@ -37,5 +37,5 @@ test("a damaged page that a screen reads shows the recovery screen", async () =>
 
   await renderApp(context.device);
 
-  expect(await screen.findByText("Restore from a backup")).toBeOnTheScreen();
+  expect(await screen.findByText("Some data is damaged")).toBeOnTheScreen();
 });

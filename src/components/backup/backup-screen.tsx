@@ -13,22 +13,27 @@ import { Row } from "../ui/row";
 import { BottomBar, Screen, ScreenScrollView } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
 import { SectionHeader } from "../ui/section-header";
+import { StepHero } from "../ui/step-hero";
 import { CountTable } from "./count-table";
-import { Hero } from "./hero";
 
 function StatusHero({ status: { lastBackupAt, hasNewerWork } }: { status: BackupStatus }): ReactElement {
   const { t } = useTranslation("backup");
   const { formatDateTime } = useFormatter();
   if (lastBackupAt === null) {
     return (
-      <Hero icon="shield-half" tone="warning" title={t("overview.noBackup")} message={t("overview.noBackupMessage")} />
+      <StepHero
+        icon="shield-half"
+        tone="warning"
+        title={t("overview.noBackup")}
+        message={t("overview.noBackupMessage")}
+      />
     );
   }
   const message = t("overview.lastBackup", { date: formatDateTime(lastBackupAt) });
   return hasNewerWork ? (
-    <Hero icon="shield-half" tone="warning" title={t("overview.outdated")} message={message} />
+    <StepHero icon="shield-half" tone="warning" title={t("overview.outdated")} message={message} />
   ) : (
-    <Hero icon="shield-checkmark" tone="success" title={t("overview.upToDate")} message={message} />
+    <StepHero icon="shield-checkmark" tone="success" title={t("overview.upToDate")} message={message} />
   );
 }
 

@@ -5,7 +5,7 @@ import { getSettings, updateSettings } from "@/db/settings";
 import { createBackup, createPackage } from "@/services/backup/create-container";
 import { refreshEntitlement } from "@/services/purchase/entitlement";
 import { getStoredFileUri } from "@/services/storage/stored-files";
-import { createCompleteJob } from "@tests/support/backup-data";
+import { createCompleteJob, createUnfinishedJob } from "@tests/support/backup-data";
 import { confirmRestore, enterNewPassword, submitPassword, waitForSharedPath } from "@tests/support/backup-screens";
 import { PASSWORD } from "@tests/support/containers";
 import { createTestJob } from "@tests/support/fixtures";
@@ -172,6 +172,16 @@ describe("restoring", () => {
     expect(await screen.findByLabelText("Photos, Backup 2, This phone 0")).toBeOnTheScreen();
   });
 
+  test("work that is newer than the backup gets a warning", async () => {
+    const path = await createSourcePath("backup");
+    const context = await createAppContext();
+    await createTestJob(context);
+
+    await openFile(context.device, path);
+
+    expect(await screen.findByText("This phone has newer work")).toBeOnTheScreen();
+  });
+
   test("mounted screens show the restored data and language without a restart", async () => {
     const context = await createAppContext();
     await createTestJob(context, { title: "Old job" });
@@ -235,6 +245,15 @@ describe("handover packages", () => {
     await press("Create package");
 
     expect(await waitForSharedPath(context.device)).toMatch(/\/Jobseal package - Flat 2 3 - [\d-]{10}\.jobseal$/);
+  });
+
+  test("a signed report that is not finalised gets a warning", async () => {
+    const context = await createAppContext();
+    const job = await createUnfinishedJob(context);
+
+    await renderApp(context.device, `/job/${job.id}/package`);
+
+    expect(await screen.findByText("The signed report is not included")).toBeOnTheScreen();
   });
 
   test("a package picked for a restore is offered for import, which opens the job", async () => {

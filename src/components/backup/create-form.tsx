@@ -6,15 +6,17 @@ import { isPasswordLongEnough, MIN_PASSWORD_LENGTH } from "@/domain/backup/passw
 import { useContainerEstimate } from "@/hooks/use-backup";
 import type { ContainerTask } from "@/hooks/use-container-task";
 import { useIsLocked } from "@/hooks/use-entitlement";
-import { useErrorMessage, useFormatter } from "@/hooks/use-language";
+import { useFormatter } from "@/hooks/use-language";
+import { usePendingReport } from "@/hooks/use-pending-report";
 import type { ContainerEstimate } from "@/services/backup/snapshot";
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { RowGroup } from "../ui/card";
+import { ErrorBanner } from "../ui/error-banner";
 import { Icon } from "../ui/icon";
 import { ScreenScrollView } from "../ui/screen";
+import { StepHero } from "../ui/step-hero";
 import type { TextInputHandle } from "../ui/text-field";
-import { Hero } from "./hero";
 import { PasswordField } from "./password-field";
 import { TaskBar } from "./task-bar";
 
@@ -25,10 +27,23 @@ interface CreateFormProps {
   task: ContainerTask<string>;
 }
 
+/** A package holds only archived reports. */
+function PendingReportWarning({ jobId }: { jobId: string }): ReactElement | null {
+  const { t } = useTranslation("backup");
+  const { data: pendingReport } = usePendingReport(jobId);
+  return pendingReport ? (
+    <Banner
+      tone="primary"
+      icon="ribbon"
+      title={t("create.package.pendingTitle")}
+      message={t("create.package.pendingMessage")}
+    />
+  ) : null;
+}
+
 export function CreateForm({ jobId, task }: CreateFormProps): ReactElement {
   const { t } = useTranslation(["backup", "common"]);
   const { formatByteLength } = useFormatter();
-  const getErrorMessage = useErrorMessage();
   const isLocked = useIsLocked();
   const estimate = useContainerEstimate(jobId);
   const repeatInput = useRef<TextInputHandle>(null);
@@ -67,7 +82,7 @@ export function CreateForm({ jobId, task }: CreateFormProps): ReactElement {
   return (
     <>
       <ScreenScrollView bottomInset={16}>
-        <Hero
+        <StepHero
           icon={kind === "backup" ? "lock-closed" : "cube"}
           tone="success"
           title={t(`create.${kind}.heading`)}
@@ -82,7 +97,8 @@ export function CreateForm({ jobId, task }: CreateFormProps): ReactElement {
             onPress={() => router.navigate("/purchase")}
           />
         )}
-        {estimateError && <Banner tone="danger" icon="alert-circle" title={getErrorMessage(estimateError)} />}
+        {jobId !== null && <PendingReportWarning jobId={jobId} />}
+        <ErrorBanner error={estimateError} />
         <RowGroup>
           <PasswordField
             label={t("password.newLabel", { minLength })}

@@ -8,15 +8,15 @@ import type { CreatedContainer } from "@/services/backup/create-container";
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { BottomBar, ScreenScrollView } from "../ui/screen";
+import { StepHero } from "../ui/step-hero";
 import { ContainerFileCard } from "./container-file-card";
-import { Hero } from "./hero";
 
 interface CreatedProps {
   file: CreatedContainer;
   onShare: () => void;
 }
 
-interface CreatedLayoutProps extends ComponentProps<typeof Hero> {
+interface CreatedLayoutProps extends ComponentProps<typeof StepHero> {
   file: CreatedContainer;
   children: ReactNode;
 }
@@ -26,7 +26,7 @@ function CreatedLayout({ file, children, ...hero }: CreatedLayoutProps): ReactEl
   return (
     <>
       <ScreenScrollView bottomInset={16}>
-        <Hero {...hero} />
+        <StepHero {...hero} />
         {file.missingFileCount > 0 && (
           <Banner
             tone="warning"

@@ -7,8 +7,8 @@ import type { OpenedContainer } from "@/services/backup/open-container";
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { ScreenScrollView } from "../ui/screen";
+import { StepHero } from "../ui/step-hero";
 import { CountTable } from "./count-table";
-import { Hero } from "./hero";
 import { ReadTaskBar } from "./task-bar";
 
 interface ImportStepProps {
@@ -35,7 +35,7 @@ export function ImportStep({ container, isUnexpected, onChooseAnother }: ImportS
             message={t("import.isPackageMessage")}
           />
         )}
-        <Hero
+        <StepHero
           icon="cube"
           tone="success"
           title={t("import.heading")}

@@ -8,8 +8,8 @@ import { openContainer, type OpenedContainer } from "@/services/backup/open-cont
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { BottomBar, ScreenScrollView } from "../ui/screen";
+import { StepHero } from "../ui/step-hero";
 import { ContainerFileCard } from "./container-file-card";
-import { Hero } from "./hero";
 import { PasswordField } from "./password-field";
 
 interface PasswordStepProps {
@@ -31,6 +31,11 @@ export function PasswordStep({ file, onOpened, onChooseAnother }: PasswordStepPr
     onError: setError,
   });
 
+  function changePassword(text: string): void {
+    setPassword(text);
+    setError(null);
+  }
+
   function submit(): void {
     setError(null);
     opening.mutate();
@@ -39,14 +44,19 @@ export function PasswordStep({ file, onOpened, onChooseAnother }: PasswordStepPr
   return (
     <>
       <ScreenScrollView bottomInset={16}>
-        <Hero icon="lock-closed" tone="success" title={t("open.passwordHeading")} message={t("open.passwordMessage")} />
+        <StepHero
+          icon="lock-closed"
+          tone="success"
+          title={t("open.passwordHeading")}
+          message={t("open.passwordMessage")}
+        />
         <ContainerFileCard file={file} />
         <Card>
           <PasswordField
             autoFocus
             label={t("password.label")}
             value={password}
-            onChangeText={setPassword}
+            onChangeText={changePassword}
             error={error && getErrorMessage(error)}
             isVisible={isVisible}
             onVisibilityChange={setIsVisible}

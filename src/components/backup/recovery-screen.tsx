@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { BackHandler, Platform } from "react-native";
 import { usePickedContainer, type PickedContainer } from "@/hooks/use-picked-container";
 import type { ContainerFile } from "@/services/backup/container-file";
 import type { RecoveryReason } from "@/services/storage/start-app";
@@ -31,12 +32,25 @@ function FileStep({ picked, file }: { picked: PickedContainer; file: ContainerFi
 export function RecoveryScreen({ reason }: { reason: RecoveryReason }): ReactElement {
   const { t } = useTranslation("backup");
   const picked = usePickedContainer();
+  const { file, clear } = picked;
 
-  if (picked.file) {
+  // Without a router, Android's back button would leave the app from the password and review steps.
+  useEffect(() => {
+    if (!file || Platform.OS !== "android") {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      clear();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [file, clear]);
+
+  if (file) {
     return (
       <Screen>
-        <ScreenHeader title={t("open.backup.title")} onBack={picked.clear} />
-        <FileStep picked={picked} file={picked.file} />
+        <ScreenHeader title={t("open.backup.title")} onBack={clear} />
+        <FileStep picked={picked} file={file} />
       </Screen>
     );
   }
@@ -45,11 +59,11 @@ export function RecoveryScreen({ reason }: { reason: RecoveryReason }): ReactEle
       <EmptyState
         icon={reason === "keyMissing" ? "key" : "warning"}
         tone="warning"
-        title={t("recovery.title")}
-        message={t(`recovery.${reason}`)}
+        title={t(`recovery.${reason}.title`)}
+        message={t(`recovery.${reason}.message`)}
       >
         <Text variant="secondary" tone="muted" className="text-center">
-          {t("recovery.noBackup")}
+          {t(`recovery.${reason}.hint`)}
         </Text>
       </EmptyState>
       <ChooseFileBar picked={picked} label={t("open.backup.choose")} />

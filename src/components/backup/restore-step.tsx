@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { toDataCounts, type DataCounts } from "@/db/data-counts";
-import { useDataCounts, useRestore } from "@/hooks/use-backup";
+import { useDataCounts, useHasWorkAfter, useRestore } from "@/hooks/use-backup";
 import { useFormatter } from "@/hooks/use-language";
 import { useOptionalServiceContext } from "@/hooks/use-services";
 import type { OpenedContainer } from "@/services/backup/open-container";
@@ -9,8 +9,8 @@ import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { ConfirmSheet } from "../ui/confirm-sheet";
 import { ScreenScrollView } from "../ui/screen";
+import { StepHero } from "../ui/step-hero";
 import { CountTable } from "./count-table";
-import { Hero } from "./hero";
 import { ReadTaskBar } from "./task-bar";
 
 interface RestoreStepProps {
@@ -33,6 +33,14 @@ function CountComparison({ backupCounts }: { backupCounts: DataCounts }): ReactE
   );
 }
 
+function NewerWorkWarning({ backupCreatedAt }: { backupCreatedAt: string }): ReactElement | null {
+  const { t } = useTranslation("backup");
+  const { data: hasNewerWork } = useHasWorkAfter(backupCreatedAt);
+  return hasNewerWork ? (
+    <Banner tone="danger" icon="time" title={t("restore.newerWorkTitle")} message={t("restore.newerWorkMessage")} />
+  ) : null;
+}
+
 export function RestoreStep({ container, isUnexpected, onChooseAnother }: RestoreStepProps): ReactElement {
   const { t } = useTranslation("backup");
   const { formatDateTime } = useFormatter();
@@ -52,14 +60,17 @@ export function RestoreStep({ container, isUnexpected, onChooseAnother }: Restor
             message={t("restore.isBackupMessage")}
           />
         )}
-        <Hero
+        <StepHero
           icon="lock-open"
           tone="success"
           title={t("restore.heading")}
           message={t("open.madeAt", { date: formatDateTime(container.manifest.createdAt) })}
         />
         {hasOpenData ? (
-          <CountComparison backupCounts={backupCounts} />
+          <>
+            <NewerWorkWarning backupCreatedAt={container.manifest.createdAt} />
+            <CountComparison backupCounts={backupCounts} />
+          </>
         ) : (
           <CountTable columns={[{ title: t("restore.inBackup"), counts: backupCounts }]} />
         )}

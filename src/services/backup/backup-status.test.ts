@@ -100,3 +100,15 @@ test.each([
 
   expect(await getBackupStatus(context)).toEqual({ lastBackupAt: getInstant(day), hasNewerWork });
 });
+
+test.each([
+  ["a signature", "INSERT INTO pending_reports VALUES (?, '{}', 0, 'signatures/a.png', ?)"],
+  ["a draft", "INSERT INTO drafts VALUES (?, '{}', ?)"],
+])("%s after the backup is newer work", async (_, sql) => {
+  const { context, job } = await createJobContext({ createdDay: 1 });
+  await confirmBackupSaved(context, getInstant(2));
+
+  await context.database.runTransaction((transaction) => transaction.run(sql, [job.id, getInstant(3)]));
+
+  expect(await getBackupStatus(context)).toMatchObject({ hasNewerWork: true });
+});

@@ -19,6 +19,7 @@ import { createTestContext, restartContext } from "@tests/support/test-context";
 import { createDataDirectory } from "../storage/data-directory";
 import { startApp } from "../storage/start-app";
 import { getStoredFileUri } from "../storage/stored-files";
+import { getBackupStatus } from "./backup-status";
 import { pickContainerFile } from "./container-file";
 import { createBackup } from "./create-container";
 import { deleteReplacedData, restoreBackup } from "./restore-backup";
@@ -109,6 +110,15 @@ test.each([true, false])("a device with basicUnlocked %s keeps its entitlement",
   const { context } = await restoreBytes(previousContext, bytes);
 
   expect(await getStoredEntitlement(context.database)).toEqual({ basicUnlocked, checkedAt: null });
+});
+
+test("the restored backup becomes the last backup", async () => {
+  const { bytes } = await createSourceBackup((source) => createTestJob(source));
+  const { createdAt } = JSON.parse(decryptFrames(bytes)[0].toString());
+
+  const { context } = await restoreBytes(await createTestContext(), bytes);
+
+  expect(await getBackupStatus(context)).toEqual({ lastBackupAt: createdAt, hasNewerWork: false });
 });
 
 test("deleteReplacedData leaves only the restored directory", async () => {
