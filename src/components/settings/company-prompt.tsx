@@ -12,7 +12,7 @@ import { dismissCompanyPrompt } from "@/services/settings/preferences";
 import { AppIcon } from "../ui/app-icon";
 import { Button, TextButton } from "../ui/button";
 import { RowGroup } from "../ui/card";
-import { ConfirmSheet } from "../ui/confirm-sheet";
+import { DiscardChangesSheet } from "../ui/discard-changes-sheet";
 import { IconTile } from "../ui/icon";
 import { Row } from "../ui/row";
 import { Sheet } from "../ui/sheet";
@@ -82,14 +82,7 @@ function CompanyPromptSheet({ company, isDue }: { company: Company; isDue: boole
           onPress={form.pickLogo}
         />
       </RowGroup>
-      <ConfirmSheet
-        isOpen={isDiscardOpen}
-        title={t("common:discardChanges.title")}
-        message={t("common:discardChanges.message")}
-        confirmLabel={t("common:discardChanges.confirm")}
-        onConfirm={skipPrompt}
-        onClose={() => setIsDiscardOpen(false)}
-      />
+      <DiscardChangesSheet isOpen={isDiscardOpen} onDiscard={skipPrompt} onClose={() => setIsDiscardOpen(false)} />
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { useCompanyForm } from "@/hooks/use-company-form";
 import { showToast } from "@/store/toast-store";
 import { Button } from "../ui/button";
 import { Card, RowGroup } from "../ui/card";
-import { ConfirmSheet } from "../ui/confirm-sheet";
+import { DiscardChangesSheet } from "../ui/discard-changes-sheet";
 import { QueryScreen } from "../ui/query-screen";
 import { BottomBar, Screen, ScreenScrollView } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
@@ -88,12 +88,9 @@ function CompanyEditor({ company }: { company: Company }): ReactElement {
         <Button label={t("common:actions.save")} isLoading={form.isBusy} onPress={form.submit} />
       </BottomBar>
       <SignatureSheet isOpen={isSigning} onConfirm={form.setSignature} onClose={() => setIsSigning(false)} />
-      <ConfirmSheet
+      <DiscardChangesSheet
         isOpen={isDiscardOpen}
-        title={t("common:discardChanges.title")}
-        message={t("common:discardChanges.message")}
-        confirmLabel={t("common:discardChanges.confirm")}
-        onConfirm={() => setIsLeaving(true)}
+        onDiscard={() => setIsLeaving(true)}
         onClose={() => setIsDiscardOpen(false)}
       />
     </Screen>
