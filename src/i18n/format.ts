@@ -26,7 +26,8 @@ const DAY_FIRST_PATTERNS = { dayMonth: "d MMM", short: "d MMM yyyy", long: "d MM
 
 const DATE_PATTERNS: Record<LanguageCode, DatePatterns> = {
   en: { locale: enGB, ...DAY_FIRST_PATTERNS },
-  fr: { locale: fr, ...DAY_FIRST_PATTERNS },
+  // The French locale prints "do" as an ordinal only on the first of a month: "1er février".
+  fr: { locale: fr, ...DAY_FIRST_PATTERNS, long: "do MMMM yyyy" },
   ro: { locale: ro, ...DAY_FIRST_PATTERNS },
   es: { locale: es, ...DAY_FIRST_PATTERNS, long: "d 'de' MMMM 'de' yyyy", monthYear: "LLLL 'de' yyyy" },
   de: { locale: de, dayMonth: "d. MMM", short: "d. MMM yyyy", long: "d. MMMM yyyy", monthYear: "LLLL yyyy" },

@@ -1,4 +1,4 @@
-import { FRAME_PADDING, HEADING_HEIGHT, type Block } from "./blocks/block";
+import { FRAME_PADDING, getRequiredBottom, HEADING_HEIGHT, type Block } from "./blocks/block";
 import { TOP_MARGIN, type BodyArea } from "./page-style";
 import type { PageElement } from "./report-layout";
 
@@ -16,10 +16,6 @@ export interface FlowSection {
 
 function getPadding(block: Block): number {
   return block.isFramed ? FRAME_PADDING : 0;
-}
-
-function getRequiredBottom(element: PageElement): number {
-  return element.y + (element.requiredHeight ?? element.height);
 }
 
 function findMinimum(values: number[]): number {

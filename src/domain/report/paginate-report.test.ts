@@ -203,6 +203,19 @@ test("signing with three lines of remarks never changes the page count", () => {
   expect(signedPageCounts).toEqual(contents.map(countPages));
 });
 
+test("a reservation of two lines is never split across pages", () => {
+  const reservations = Array.from({ length: 25 }, (_, index) => `Start ${index}\nEnd ${index}`);
+  const acceptance = { ...createContent().acceptance, reservations };
+  const contents = Array.from({ length: 30 }, (_, index) =>
+    createContent({ sections: [createTable(index + 1)], acceptance }),
+  );
+  const countLines = (page, word) => page.body.filter((element) => element.text?.startsWith(word)).length;
+
+  const pages = contents.flatMap((content) => paginateReport(content, measureWithTable).pages);
+
+  expect(pages.map((page) => countLines(page, "Start"))).toEqual(pages.map((page) => countLines(page, "End")));
+});
+
 test("a section that continues on a further page repeats its heading", () => {
   const { pages } = paginateReport(createContent({ sections: [createTable(40)] }), measureWithTable);
 

@@ -51,7 +51,7 @@ function renderElement(element: PageElement, imageUris: ReadonlyMap<ImageElement
   const bounds = `left:${left};top:${top};width:${width};height:${height}`;
   switch (element.kind) {
     case "text":
-      return `<p class="${element.style}" style="${bounds};color:${COLORS[element.color]};text-align:${element.align}">${escapeHtml(element.text)}</p>`;
+      return `<p dir="auto" class="${element.style}" style="${bounds};color:${COLORS[element.color]};text-align:${element.align}">${escapeHtml(element.text)}</p>`;
     case "fill":
       return `<div style="${bounds};border-radius:${element.radius}px;background:${COLORS[element.color]}"></div>`;
     case "outline":

@@ -1,9 +1,10 @@
 import { TEXT_STYLES } from "../page-style";
 import { getAcceptanceWording, type ReportContent } from "../report-content";
-import type { GraphicRole } from "../report-layout";
+import type { GraphicRole, PageElement } from "../report-layout";
 import {
   createGroup,
   createRule,
+  getRequiredBottom,
   keepTogether,
   layoutChip,
   layoutParagraphs,
@@ -24,6 +25,10 @@ const SIGNATURE_GAP = 40;
  * signing does not change the page count that the customer saw.
  */
 const REMARKS_ALLOWANCE = 116;
+/** A reservation or remark of up to six lines is never split across pages. */
+const MAX_UNSPLIT_ITEM_HEIGHT = 6 * TEXT_STYLES.body.lineHeight;
+/** The status, the statement and the first reservation, which stay on one page. */
+const OPENING_HEIGHT = 160;
 /** The share of a page up to which the signatures and the text around them are never split. */
 const MAX_CLOSING_HEIGHT_RATIO = 0.8;
 
@@ -47,14 +52,25 @@ function stackParts(column: Column, parts: LayoutPart[], gap: number): ElementGr
   return mergeGroups(groups);
 }
 
+function layoutItem(context: LayoutContext, column: Column, text: string): ElementGroup {
+  const item = layoutParagraphs(context, column, [{ text, style: "body" }]);
+  return keepTogether(item, Math.min(item.bottom, column.y + MAX_UNSPLIT_ITEM_HEIGHT));
+}
+
+/** Keeps `group` on the page on which `nextGroup` starts. */
+function keepWithNext(group: ElementGroup, nextGroup: ElementGroup): ElementGroup {
+  const [firstElement] = nextGroup.elements;
+  return mergeGroups([firstElement ? keepTogether(group, getRequiredBottom(firstElement)) : group, nextGroup]);
+}
+
 function layoutList(context: LayoutContext, column: Column, items: string[], isNumbered: boolean): ElementGroup {
   const parts = items.map((text, index): LayoutPart => {
     const marker = isNumbered ? `${index + 1}.` : "–";
     return ({ x, y, width }) =>
-      mergeGroups([
+      keepWithNext(
         layoutParagraphs(context, { x, y, width: LIST_INDENT }, [{ text: marker, style: "strong" }]),
-        layoutParagraphs(context, { x: x + LIST_INDENT, y, width: width - LIST_INDENT }, [{ text, style: "body" }]),
-      ]);
+        layoutItem(context, { x: x + LIST_INDENT, y, width: width - LIST_INDENT }, text),
+      );
   });
   return stackParts(column, parts, 5);
 }
@@ -62,8 +78,7 @@ function layoutList(context: LayoutContext, column: Column, items: string[], isN
 function addLabel(context: LayoutContext, text: string, layoutPart: LayoutPart): LayoutPart {
   return (column) => {
     const label = layoutParagraphs(context, column, [{ text, style: "label", color: "muted" }]);
-    const part = layoutPart({ ...column, y: label.bottom + 1 });
-    return mergeGroups([keepTogether(label, label.bottom + 1 + TEXT_STYLES.body.lineHeight), part]);
+    return keepWithNext(label, layoutPart({ ...column, y: label.bottom + 1 }));
   };
 }
 
@@ -124,14 +139,14 @@ function layoutDeclaration(context: LayoutContext, column: Column, content: Repo
     parts.push((area) => layoutList(context, area, reservations, true));
   }
   if (remarks !== "") {
-    const paragraph = { text: remarks, style: "body" } as const;
-    parts.push(addLabel(context, acceptance.remarksHeading, (area) => layoutParagraphs(context, area, [paragraph])));
+    parts.push(addLabel(context, acceptance.remarksHeading, (area) => layoutItem(context, area, remarks)));
   }
   if (notedDefects.length > 0) {
     const heading = acceptance.notedDefectsHeading;
     parts.push(addLabel(context, heading, (area) => layoutList(context, area, notedDefects, false)));
   }
-  return stackParts(column, parts, PART_GAP);
+  const declaration = stackParts(column, parts, PART_GAP);
+  return keepTogether(declaration, Math.min(declaration.bottom, OPENING_HEIGHT));
 }
 
 function layoutSigning(context: LayoutContext, column: Column, content: ReportContent): ElementGroup {
@@ -159,12 +174,12 @@ export function buildAcceptanceBlock(context: LayoutContext, content: ReportCont
   const [declaration, signing] = layoutCard(context, content);
   const [, blankSigning] = layoutCard(context, { ...content, signature: null });
   const bottom = Math.max(signing.bottom, blankSigning.bottom + REMARKS_ALLOWANCE);
-  // The last line of the declaration moves with the signatures, so that they never stand alone on a page.
-  const lastLineY = declaration.bottom - TEXT_STYLES.statement.lineHeight;
-  const leadingElements = declaration.elements.filter((element) => element.y < lastLineY);
-  const lastLine = { ...declaration, elements: declaration.elements.filter((element) => element.y >= lastLineY) };
-  const closing = mergeGroups([lastLine, signing]);
-  const canKeepTogether = bottom - lastLineY < context.body.height * MAX_CLOSING_HEIGHT_RATIO;
+  // The last item of the declaration moves with the signatures, so that they never stand alone on a page.
+  const isInLastItem = (element: PageElement): boolean => getRequiredBottom(element) >= declaration.bottom;
+  const leadingElements = declaration.elements.filter((element) => !isInLastItem(element));
+  const closing = mergeGroups([{ ...declaration, elements: declaration.elements.filter(isInLastItem) }, signing]);
+  const closingY = Math.min(...closing.elements.map((element) => element.y));
+  const canKeepTogether = bottom - closingY < context.body.height * MAX_CLOSING_HEIGHT_RATIO;
   return {
     elements: [...leadingElements, ...(canKeepTogether ? keepTogether(closing, bottom) : closing).elements],
     bottom,

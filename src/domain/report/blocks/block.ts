@@ -78,6 +78,10 @@ export function createGroup(element: PageElement): ElementGroup {
   return { elements: [element], bottom: element.y + element.height };
 }
 
+export function getRequiredBottom(element: PageElement): number {
+  return element.y + (element.requiredHeight ?? element.height);
+}
+
 /** Prevents a page break between the elements of `group` that start above `bottom`. */
 export function keepTogether(group: ElementGroup, bottom: number = group.bottom): ElementGroup {
   const elements = group.elements.map((element) => ({

@@ -12,13 +12,14 @@ type Declaration = Omit<
 type AcceptanceKind = "unreserved" | "reserved" | "remarked" | "noted";
 
 function endSentence(text: string): string {
-  return /[.!?…]$/.test(text) ? text : `${text}.`;
+  return /[.!?…。]$/.test(text) ? text : `${text}.`;
 }
 
+/** The defect's own number comes last, because the list of reservations puts another number first. */
 function describeDefect(defect: Defect, locale: DocumentLocale): string {
-  const label = locale.t("acceptance.defect", { number: defect.defectNumber });
+  const reference = locale.t("acceptance.defect", { number: defect.defectNumber });
   const description = omitBlanks([defect.location, defect.description]).join(" – ");
-  return [label, ...omitBlanks([description, formatFixBy(defect, locale)]).map(endSentence)].join(" ");
+  return [...omitBlanks([description, formatFixBy(defect, locale)]).map(endSentence), reference].join(" ");
 }
 
 /** "Without reservations" is said only when the block lists nothing at all. */

@@ -74,7 +74,8 @@ function buildTiles(
     tiles.push({ value: formatTotalTime(timeEntries), label: t("tiles.hours"), isWarning: false });
   }
   const photoCount = countPhotos(sections);
-  if (photoCount > 0) {
+  // On its own, the number of photos summarises nothing.
+  if (photoCount > 0 && tiles.length > 0) {
     tiles.push({ value: String(photoCount), label: t("tiles.photos", { count: photoCount }), isWarning: false });
   }
   return tiles;
