@@ -37,7 +37,7 @@ export async function finaliseDescribedReport(
     ...report,
     type,
     sections: report?.sections ?? getDefaultSections(type),
-    photoIds: null,
+    excludedPhotoIds: [],
   });
   if (!acceptance) {
     return finaliseReport(context, prepared);

@@ -5,7 +5,6 @@ import type { Progress } from "@/domain/async";
 import type { Report } from "@/domain/report";
 import type { PreparedReport } from "@/domain/report/report-content";
 import { finaliseReport } from "@/services/reports/finalise-report";
-import { resetReportOptions } from "@/store/report-builder-store";
 import { showToast } from "@/store/toast-store";
 import { useAppMutation } from "./use-app-mutation";
 import { useCancellableTask } from "./use-cancellable-task";
@@ -40,8 +39,7 @@ export function useFinaliseReport<Source extends PreparedReport>(onBeforeReplace
   const [activeReport, setActiveReport] = useState<Source | null>(null);
   useKeepAwake(activeReport !== null);
 
-  function showArchivedReport(report: Report, source: Source): void {
-    resetReportOptions(source.jobId);
+  function showArchivedReport(report: Report): void {
     // Leaving the screen cancels the task, but that comes too late once the report is committed.
     if (!navigation.isFocused()) {
       showToast({ message: t("finalise.archived") });

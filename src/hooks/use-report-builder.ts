@@ -4,13 +4,13 @@ import { getJobSections } from "@/db/job-sections";
 import { getJob } from "@/db/jobs";
 import { findPendingReport } from "@/db/pending-reports";
 import { listJobPhotos } from "@/db/photos";
+import { getReportDraft } from "@/db/report-drafts";
 import type { Job } from "@/domain/job";
 import type { Photo } from "@/domain/photo";
 import type { PendingReport } from "@/domain/report/report-content";
-import { getDefaultSections, type ReportOptions, type ReportSection } from "@/domain/report/report-options";
+import type { ReportOptions, ReportSection } from "@/domain/report/report-options";
 import type { Company } from "@/domain/settings";
 import type { ServiceContext } from "@/services/service-context";
-import { useReportBuilderStore } from "@/store/report-builder-store";
 import { useDatabaseQuery } from "./use-database-query";
 
 export interface ReportBuilderData {
@@ -18,6 +18,8 @@ export interface ReportBuilderData {
   company: Company;
   photos: Photo[];
   entryCounts: Record<ReportSection, number>;
+  /** Null until the user changes an option. */
+  draftOptions: ReportOptions | null;
   pendingReport: PendingReport | null;
 }
 
@@ -32,6 +34,7 @@ async function readBuilderData({ database }: ServiceContext, jobId: string): Pro
     job,
     photos,
     company: await getCompany(database),
+    draftOptions: await getReportDraft(database, jobId),
     pendingReport: await findPendingReport(database, jobId),
     entryCounts: {
       pairs: photos.filter((photo) => photo.pairRole === "before").length,
@@ -48,19 +51,4 @@ async function readBuilderData({ database }: ServiceContext, jobId: string): Pro
 /** The data is null when the job does not exist. */
 export function useReportBuilderData(jobId: string): UseQueryResult<ReportBuilderData | null> {
   return useDatabaseQuery(["reportBuilder", jobId], (context) => readBuilderData(context, jobId));
-}
-
-/** The user's choices over the defaults: a handover document with the paper and language of Settings. */
-export function useReportOptions(jobId: string, company: Company): ReportOptions {
-  const changedOptions = useReportBuilderStore((state) => state.changedOptions[jobId]);
-  return {
-    type: "handover",
-    paper: company.defaultPaper,
-    docLang: company.defaultDocLang,
-    sections: getDefaultSections("handover"),
-    photoIds: null,
-    photoSize: "medium",
-    closingNote: "",
-    ...changedOptions,
-  };
 }

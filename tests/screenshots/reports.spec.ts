@@ -33,7 +33,7 @@ async function openBuilder(preview, url, jobTitle) {
 
 async function openPreview(preview, page) {
   await preview.press(preview.t("reports:setup.preview"));
-  await page.locator("iframe").first().waitFor();
+  await page.frameLocator("iframe").first().locator("section").waitFor();
 }
 
 async function drawSignature(preview) {
@@ -42,19 +42,19 @@ async function drawSignature(preview) {
   }
 }
 
-function deleteArchivedPdfs(page) {
-  return page.evaluate(async () => {
-    async function deletePdfs(directory) {
+function deleteStoredFiles(page, fileExtension) {
+  return page.evaluate(async (extension) => {
+    async function deleteFiles(directory) {
       for await (const entry of directory.values()) {
         if (entry.kind === "directory") {
-          await deletePdfs(entry);
-        } else if (entry.name.endsWith(".pdf")) {
+          await deleteFiles(entry);
+        } else if (entry.name.endsWith(extension)) {
           await directory.removeEntry(entry.name);
         }
       }
     }
-    await deletePdfs(await navigator.storage.getDirectory());
-  });
+    await deleteFiles(await navigator.storage.getDirectory());
+  }, fileExtension);
 }
 
 test("a handover from the builder to the Archive", async ({ preview, page }) => {
@@ -66,6 +66,9 @@ test("a handover from the builder to the Archive", async ({ preview, page }) => 
   await page.getByRole("radio", { checked: true }).last().click();
   await press(matchText(t("reports:setup.sections")));
   await saveScreenshot("reports-sections-sheet");
+  await press(t("common:actions.done"));
+  await press(new RegExp(`^${t("reports:setup.photos")} .*6`));
+  await saveScreenshot("reports-photos-sheet");
   await press(t("common:actions.done"));
   await press(matchText(t("reports:setup.closingNote")));
   await preview.enterText(t("reports:setup.closingNote"), "Ten-year warranty registered. Two keys handed back.");
@@ -128,7 +131,7 @@ test("a handover from the builder to the Archive", async ({ preview, page }) => 
   await press(t("common:actions.cancel"));
   await press(t("common:actions.back"));
 
-  await deleteArchivedPdfs(page);
+  await deleteStoredFiles(page, ".pdf");
   await press(/Gutter repair/);
   await preview.getText(t("archive:file.altered")).waitFor();
   await saveScreenshot("archive-report-altered");
@@ -155,6 +158,16 @@ test("a locked app, an empty report and a job that changed after signing", async
   await preview.enterText(t("editor:details.title"), "Bathroom refit, ground floor");
   await press(matchText(t("reports:pending.title")));
   await saveScreenshot("reports-signed-job-changed");
+});
+
+test("a report whose photo files are missing", async ({ preview, page }) => {
+  const { t, press, saveScreenshot } = preview;
+  await openBuilder(preview, "/?demo", "Bathroom refit");
+  await saveScreenshot("reports-setup-quick-job");
+  await deleteStoredFiles(page, ".jpg");
+  await press(t("reports:setup.preview"));
+  await page.getByRole("alert").first().waitFor();
+  await saveScreenshot("reports-preview-missing-photo");
 });
 
 test("a first report, without company details and with 25 reservations", async ({ preview, page }) => {

@@ -36,7 +36,7 @@ export function setJobSections(context, jobId, sections) {
 }
 
 export function prepareTestReport(context, jobId, { type = "handover", ...options } = {}) {
-  const defaults = { paper: "A4", docLang: "en", photoIds: null, photoSize: "medium", closingNote: "" };
+  const defaults = { paper: "A4", docLang: "en", excludedPhotoIds: [], photoSize: "medium", closingNote: "" };
   return prepareReport(context, jobId, { type, sections: getDefaultSections(type), ...defaults, ...options });
 }
 

@@ -21,7 +21,7 @@ export function BuilderSteps({ currentStep }: { currentStep: (typeof STEPS)[numb
       className="flex-row gap-1.5 px-4 pb-2 pt-1"
     >
       {STEPS.map((step, index) => (
-        <View key={step} className="flex-1 gap-1">
+        <View key={step} className="shrink grow gap-1">
           <View className={cn("h-1 rounded-full", index <= currentIndex ? "bg-primary" : "bg-border")} />
           <Text
             variant="caption"
@@ -29,6 +29,7 @@ export function BuilderSteps({ currentStep }: { currentStep: (typeof STEPS)[numb
             tone={step === currentStep ? "foreground" : "muted"}
             numberOfLines={1}
             maxFontSizeMultiplier={1.2}
+            className="min-w-14"
           >
             {t(`steps.${step}`)}
           </Text>

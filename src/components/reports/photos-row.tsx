@@ -11,15 +11,14 @@ const THUMBNAIL_COUNT = 3;
 interface PhotosRowProps {
   jobId: string;
   photos: Photo[];
-  /** Null selects every photo, also those that are added later. */
-  photoIds: string[] | null;
-  onChange: (photoIds: string[] | null) => void;
+  excludedPhotoIds: string[];
+  onChange: (excludedPhotoIds: string[]) => void;
 }
 
-export function PhotosRow({ jobId, photos, photoIds, onChange }: PhotosRowProps): ReactElement {
+export function PhotosRow({ jobId, photos, excludedPhotoIds, onChange }: PhotosRowProps): ReactElement {
   const { t } = useTranslation(["reports", "common"]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const selectedPhotos = photos.filter((photo) => photoIds?.includes(photo.id) ?? true);
+  const selectedPhotos = photos.filter((photo) => !excludedPhotoIds.includes(photo.id));
 
   if (photos.length === 0) {
     return <Row title={t("setup.photos")} value={t("setup.noPhotos")} />;
@@ -43,7 +42,7 @@ export function PhotosRow({ jobId, photos, photoIds, onChange }: PhotosRowProps)
         jobId={jobId}
         title={t("setup.pickPhotos")}
         selectedIds={selectedPhotos.map((photo) => photo.id)}
-        onChange={(ids) => onChange(ids.length === photos.length ? null : ids)}
+        onChange={(selectedIds) => onChange(photos.map((photo) => photo.id).filter((id) => !selectedIds.includes(id)))}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -28,7 +28,7 @@ export function ReportBuilderScreen({ jobId }: { jobId: string }): ReactElement 
             {signedReport ? (
               <FinaliseStep report={signedReport} finalisation={finalisation} />
             ) : (
-              <SetupStep {...data} />
+              <SetupStep data={data} />
             )}
           </Screen>
         );

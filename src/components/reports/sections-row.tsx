@@ -14,7 +14,7 @@ interface SectionsRowProps {
 }
 
 export function SectionsRow({ sections, entryCounts, onChange }: SectionsRowProps): ReactElement {
-  const { t } = useTranslation(["reports", "common"]);
+  const { t } = useTranslation(["reports", "document", "common"]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const printedSections = REPORT_SECTIONS.filter((section) => sections.includes(section) && entryCounts[section] > 0);
   const counts = { completedCount: sections.length, totalCount: REPORT_SECTIONS.length };
@@ -23,7 +23,7 @@ export function SectionsRow({ sections, entryCounts, onChange }: SectionsRowProp
     <>
       <Row
         title={t("setup.sections")}
-        subtitle={printedSections.map((section) => t(`sections.${section}`)).join(", ")}
+        subtitle={printedSections.map((section) => t(`document:headings.${section}`)).join(", ")}
         value={counts.completedCount === counts.totalCount ? t("common:all") : t("common:progress", counts)}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -38,7 +38,7 @@ export function SectionsRow({ sections, entryCounts, onChange }: SectionsRowProp
           {REPORT_SECTIONS.map((section) => (
             <Checkbox
               key={section}
-              label={t(`sections.${section}`)}
+              label={t(`document:headings.${section}`)}
               subtitle={
                 entryCounts[section] > 0
                   ? t("setup.entryCount", { count: entryCounts[section] })

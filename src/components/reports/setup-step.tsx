@@ -3,14 +3,17 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getDefaultSections, type ReportOptions } from "@/domain/report/report-options";
 import { useAppMutation } from "@/hooks/use-app-mutation";
-import { useErrorMessage } from "@/hooks/use-language";
-import { useReportOptions, type ReportBuilderData } from "@/hooks/use-report-builder";
+import { useJobQueueState } from "@/hooks/use-photo-queue";
+import type { ReportBuilderData } from "@/hooks/use-report-builder";
+import { useReportOptions } from "@/hooks/use-report-options";
 import { useServiceContext } from "@/hooks/use-services";
 import { prepareReport } from "@/services/reports/prepare-report";
-import { changeReportOptions, setPreviewedReport } from "@/store/report-builder-store";
+import { setPreviewedReport } from "@/store/report-builder-store";
+import { FailedShotBanner } from "../photos/failed-shot-banner";
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { RowGroup } from "../ui/card";
+import { ErrorBanner } from "../ui/error-banner";
 import { BottomBar, ScreenScrollView } from "../ui/screen";
 import { SectionHeader } from "../ui/section-header";
 import { ClosingNoteRow } from "./closing-note-row";
@@ -20,12 +23,14 @@ import { PhotosRow } from "./photos-row";
 import { ReportTypePicker } from "./report-type-picker";
 import { SectionsRow } from "./sections-row";
 
-export function SetupStep({ job, company, photos, entryCounts }: ReportBuilderData): ReactElement {
+export function SetupStep({ data }: { data: ReportBuilderData }): ReactElement {
+  const { job, company, photos, entryCounts } = data;
   const { t } = useTranslation("reports");
   const context = useServiceContext();
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
-  const options = useReportOptions(job.id, company);
+  const form = useReportOptions(data);
+  const { options } = form;
+  const { failedShots } = useJobQueueState(job.id);
   const [error, setError] = useState<Error | null>(null);
 
   const preparation = useAppMutation({
@@ -43,12 +48,15 @@ export function SetupStep({ job, company, photos, entryCounts }: ReportBuilderDa
 
   function changeOptions(changes: Partial<ReportOptions>): void {
     setError(null);
-    changeReportOptions(job.id, changes);
+    form.changeOptions(changes);
   }
 
   return (
     <>
       <ScreenScrollView bottomInset={16}>
+        {failedShots.map((failedShot) => (
+          <FailedShotBanner key={failedShot.shot.id} failedShot={failedShot} />
+        ))}
         <LockBanner />
         {company.name === "" && (
           <Banner
@@ -74,14 +82,14 @@ export function SetupStep({ job, company, photos, entryCounts }: ReportBuilderDa
           <PhotosRow
             jobId={job.id}
             photos={photos}
-            photoIds={options.photoIds}
-            onChange={(photoIds) => changeOptions({ photoIds })}
+            excludedPhotoIds={options.excludedPhotoIds}
+            onChange={(excludedPhotoIds) => changeOptions({ excludedPhotoIds })}
           />
           <ClosingNoteRow note={options.closingNote} onChange={(closingNote) => changeOptions({ closingNote })} />
         </RowGroup>
       </ScreenScrollView>
       <BottomBar>
-        {error && <Banner tone="danger" icon="alert-circle" title={getErrorMessage(error)} />}
+        {error && <ErrorBanner error={error} />}
         <Button icon="eye" label={t("setup.preview")} isLoading={preparation.isPending} onPress={preparation.mutate} />
       </BottomBar>
     </>

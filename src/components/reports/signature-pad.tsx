@@ -1,5 +1,6 @@
 import { Canvas, Group, Path } from "@shopify/react-native-skia";
 import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { clamp, useDerivedValue, useSharedValue } from "react-native-reanimated";
@@ -37,6 +38,7 @@ export function SignaturePad({
   clearLabel,
   accessibilityLabel,
 }: SignaturePadProps): ReactElement {
+  const { t } = useTranslation("reports");
   const padWidth = useSharedValue(Infinity);
   const finishedStrokes = useSharedValue(strokes);
   const activeStroke = useSharedValue<SignatureStroke>([]);
@@ -87,6 +89,7 @@ export function SignaturePad({
             accessible
             role="img"
             aria-label={accessibilityLabel}
+            accessibilityHint={t("signature.padScreenReaderHint")}
             collapsable={false}
             onLayout={(event) => padWidth.set(event.nativeEvent.layout.width)}
             style={{ height: PAD_HEIGHT }}

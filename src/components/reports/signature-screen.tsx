@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { addSignatureBlock, type PreparedReport } from "@/domain/report/report-content";
 import type { MissingInput } from "@/domain/signature";
-import { useErrorMessage } from "@/hooks/use-language";
-import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { RowGroup } from "../ui/card";
 import { Checkbox } from "../ui/checkbox";
 import { ConfirmSheet } from "../ui/confirm-sheet";
+import { ErrorBanner } from "../ui/error-banner";
 import { BottomBar, Screen, ScreenScrollView } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
 import { Text } from "../ui/text";
@@ -40,7 +39,6 @@ function MissingInputsHint({ missingInputs }: { missingInputs: MissingInput[] })
 
 function SignatureForm({ report }: { report: PreparedReport }): ReactElement {
   const { t } = useTranslation("reports");
-  const getErrorMessage = useErrorMessage();
   const form = useSignatureForm(report);
   const { input, changeInput, missingInputs } = form;
   const { acceptance, title, type } = report.content;
@@ -98,7 +96,7 @@ function SignatureForm({ report }: { report: PreparedReport }): ReactElement {
         </Text>
       </ScreenScrollView>
       <BottomBar>
-        {form.saveError && <Banner tone="danger" icon="alert-circle" title={getErrorMessage(form.saveError)} />}
+        {form.saveError && <ErrorBanner error={form.saveError} />}
         <MissingInputsHint missingInputs={missingInputs} />
         <Button
           label={t("signature.confirm")}

@@ -26,7 +26,7 @@ const storedPath = createStoredPathSchema();
 const signaturePath = createStoredPathSchema(["signatures"]);
 
 /** Validates JSON text against `schema` and keeps the text unchanged. */
-function createJsonSchema(schema: z.ZodType): z.ZodString {
+export function createJsonSchema(schema: z.ZodType): z.ZodString {
   return z.string().refine((json) => {
     try {
       return schema.safeParse(JSON.parse(json)).success;
@@ -36,7 +36,7 @@ function createJsonSchema(schema: z.ZodType): z.ZodString {
   });
 }
 
-function defineTable<Shape extends Record<string, z.ZodType<string | number | null>>>(
+export function defineTable<Shape extends Record<string, z.ZodType<string | number | null>>>(
   name: string,
   shape: Shape,
   { pathColumns = [], isInPackage = false }: { pathColumns?: (keyof Shape & string)[]; isInPackage?: boolean } = {},

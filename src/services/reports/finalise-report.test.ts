@@ -154,9 +154,9 @@ test("cancelling after the last page archives nothing", async () => {
 });
 
 test("a missing photo file is named by its position in the job and in the report", async () => {
-  const { context, job } = await createSignedReport();
+  const { context, job, photo: excludedPhoto } = await createSignedReport();
   const photo = await createTestPhoto(context, job.id);
-  const prepared = await prepareTestReport(context, job.id, { type: "photo", photoIds: [photo.id] });
+  const prepared = await prepareTestReport(context, job.id, { type: "photo", excludedPhotoIds: [excludedPhoto.id] });
   await context.device.files.deleteFile(getStoredFileUri(context, photo.filePath));
 
   const error = await finaliseReport(context, prepared).catch((reason) => reason);

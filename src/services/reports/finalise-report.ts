@@ -2,6 +2,7 @@ import type { SqlReader, Transaction } from "@/db/database";
 import { recordJobEvent } from "@/db/jobs";
 import { cancelFileDeletions } from "@/db/pending-file-deletions";
 import { deletePendingReport, findPendingReport } from "@/db/pending-reports";
+import { deleteReportDraft } from "@/db/report-drafts";
 import { findReport, insertReport } from "@/db/reports";
 import { createTaskQueue, type TaskOptions, type TaskQueue } from "@/domain/async";
 import { throwIfCancelled, UserError } from "@/domain/errors";
@@ -100,6 +101,7 @@ async function printAndArchive(
         await completePendingReport(transaction, prepared);
       }
       await insertReport(transaction, report);
+      await deleteReportDraft(transaction, jobId, content.type);
       await cancelFileDeletions(transaction, stagedPaths);
     });
     return report;

@@ -77,6 +77,12 @@ describe("sections", () => {
     expect(tiles.map(({ value, label }) => `${value} ${label}`)).toEqual(["1 Open defect", "27:30 Hours", "1 Photo"]);
   });
 
+  test("a report with photos only has no tiles", async () => {
+    await createTestPhoto(context, job.id);
+
+    expect((await prepareContent()).tiles).toEqual([]);
+  });
+
   test("an unticked row says so", async () => {
     await fillJob();
 
@@ -103,6 +109,17 @@ describe("sections", () => {
   });
 });
 
+test("a French deadline on the first of a month is an ordinal", async () => {
+  await setJobSections(context, job.id, { defects: [{ dueDate: "2027-02-01" }, { dueDate: "2027-02-02" }] });
+
+  const { sections } = await prepareContent({ docLang: "fr" });
+
+  expect(sections[0].defects.flatMap((defect) => defect.details)).toEqual([
+    "À corriger pour le 1er février 2027",
+    "À corriger pour le 2 février 2027",
+  ]);
+});
+
 describe("photos", () => {
   test("each is printed once, numbered in print order", async () => {
     await fillJob();
@@ -123,9 +140,9 @@ describe("photos", () => {
   });
 
   test("one selected photo of a pair is an ordinary photo", async () => {
-    const { after } = await createPair();
+    const { before } = await createPair();
 
-    const content = await prepareContent({ photoIds: [after.id] });
+    const content = await prepareContent({ excludedPhotoIds: [before.id] });
 
     expect([listHeadings(content), listPhotos(content)]).toEqual([["Photos"], ["Photo 1: after"]]);
   });
@@ -154,7 +171,7 @@ describe("acceptance", () => {
     const content = await prepareContent({ sections: [], closingNote: "Keys returned" });
 
     expect(content.acceptance.reservations).toEqual([
-      "Defect 1: Kitchen – Cracked plaster. Fix by 24 January 2027.",
+      "Kitchen – Cracked plaster. Fix by 24 January 2027. (Defect\u00A01)",
       "Outstanding work: Box in {{number}} pipes.",
     ]);
   });
@@ -164,7 +181,7 @@ describe("acceptance", () => {
 
     const { acceptance } = await prepareContent();
 
-    expect(acceptance).toMatchObject({ reservations: [], notedDefects: ["Defect 1: Cracked plaster."] });
+    expect(acceptance).toMatchObject({ reservations: [], notedDefects: ["Cracked plaster. (Defect\u00A01)"] });
   });
 
   test.each([

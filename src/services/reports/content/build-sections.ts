@@ -8,26 +8,26 @@ import { omitBlanks, type DocumentLocale, type ReportSource } from "./report-sou
 /** The selected photos, numbered in the order in which they are first printed. */
 interface PhotoRegistry {
   selectedPhotos: Photo[];
-  /** Skips ids that are not selected. */
-  printPhotos(ids: string[]): ContentPhoto[];
-  isPrinted(id: string): boolean;
+  /** Gives each photo the next number, unless it has one. Skips ids that are unknown or excluded. */
+  numberPhotos(ids: string[]): ContentPhoto[];
+  isNumbered(id: string): boolean;
 }
 
-function createPhotoRegistry(photos: Photo[], photoIds: string[] | null, locale: DocumentLocale): PhotoRegistry {
+function createPhotoRegistry(photos: Photo[], excludedPhotoIds: string[], locale: DocumentLocale): PhotoRegistry {
   const { t, formatDateTime } = locale;
-  const selectedIds = new Set(photoIds ?? photos.map((photo) => photo.id));
+  const excludedIds = new Set(excludedPhotoIds);
   const indexesById = new Map(photos.map((photo, index) => [photo.id, index]));
-  const printedPhotos = new Map<string, ContentPhoto>();
+  const numberedPhotos = new Map<string, ContentPhoto>();
 
-  function printPhoto(id: string): ContentPhoto[] {
+  function numberPhoto(id: string): ContentPhoto[] {
     const index = indexesById.get(id) ?? -1;
     const photo = photos[index];
-    if (!photo || !selectedIds.has(id)) {
+    if (!photo || excludedIds.has(id)) {
       return [];
     }
     const { filePath, width, height, markup, note, takenAt, addedAt } = photo;
-    const photoNumber = printedPhotos.size + 1;
-    const contentPhoto = printedPhotos.get(id) ?? {
+    const photoNumber = numberedPhotos.size + 1;
+    const contentPhoto = numberedPhotos.get(id) ?? {
       filePath,
       width,
       height,
@@ -39,14 +39,14 @@ function createPhotoRegistry(photos: Photo[], photoIds: string[] | null, locale:
       // The time of import must not pass for the time of capture.
       time: takenAt ? formatDateTime(takenAt) : t("photo.addedAt", { date: formatDateTime(addedAt) }),
     };
-    printedPhotos.set(id, contentPhoto);
+    numberedPhotos.set(id, contentPhoto);
     return [contentPhoto];
   }
 
   return {
-    selectedPhotos: photos.filter((photo) => selectedIds.has(photo.id)),
-    printPhotos: (ids) => ids.flatMap(printPhoto),
-    isPrinted: (id) => printedPhotos.has(id),
+    selectedPhotos: photos.filter((photo) => !excludedIds.has(photo.id)),
+    numberPhotos: (ids) => ids.flatMap(numberPhoto),
+    isNumbered: (id) => numberedPhotos.has(id),
   };
 }
 
@@ -79,7 +79,7 @@ function buildDefect(defect: Defect, registry: PhotoRegistry, locale: DocumentLo
     details: omitBlanks([formatFixBy(defect, locale), defect.isOutOfScope ? t("defect.outOfScope") : null]),
     location: defect.location,
     description: defect.description,
-    photos: registry.printPhotos(defect.photoIds),
+    photos: registry.numberPhotos(defect.photoIds),
   };
 }
 
@@ -89,7 +89,7 @@ function buildPairs(registry: PhotoRegistry): [ContentPhoto, ContentPhoto][] {
   const afterIdsByPairId = new Map(afterPhotos.map((photo) => [photo.pairId, photo.id]));
   return registry.selectedPhotos.flatMap((photo): [ContentPhoto, ContentPhoto][] => {
     const afterId = photo.pairRole === "before" ? afterIdsByPairId.get(photo.pairId) : undefined;
-    const [before, after] = afterId ? registry.printPhotos([photo.id, afterId]) : [];
+    const [before, after] = afterId ? registry.numberPhotos([photo.id, afterId]) : [];
     return before && after ? [[before, after]] : [];
   });
 }
@@ -142,15 +142,15 @@ function buildSection(
         })),
       );
     case "photos": {
-      const ids = registry.selectedPhotos.map((photo) => photo.id).filter((id) => !registry.isPrinted(id));
-      return ids.length === 0 ? null : { kind: "photos", heading, photos: registry.printPhotos(ids) };
+      const ids = registry.selectedPhotos.map((photo) => photo.id).filter((id) => !registry.isNumbered(id));
+      return ids.length === 0 ? null : { kind: "photos", heading, photos: registry.numberPhotos(ids) };
     }
   }
 }
 
 /** Returns the included sections that have items, then the closing note. */
 export function buildSections(source: ReportSource, options: ReportOptions, locale: DocumentLocale): ContentSection[] {
-  const registry = createPhotoRegistry(source.photos, options.photoIds, locale);
+  const registry = createPhotoRegistry(source.photos, options.excludedPhotoIds, locale);
   const sections = REPORT_SECTIONS.filter((name) => options.sections.includes(name))
     .map((name) => buildSection(name, source, registry, locale))
     .filter((section) => section !== null);
