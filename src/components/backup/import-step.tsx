@@ -5,7 +5,7 @@ import { usePackageImport } from "@/hooks/use-backup";
 import { useFormatter } from "@/hooks/use-language";
 import type { OpenedContainer } from "@/services/backup/open-container";
 import { Banner } from "../ui/banner";
-import { Button } from "../ui/button";
+import { DelayedButton } from "../ui/delayed-button";
 import { ScreenScrollView } from "../ui/screen";
 import { StepHero } from "../ui/step-hero";
 import { CountTable } from "./count-table";
@@ -50,7 +50,7 @@ export function ImportStep({ container, isUnexpected, onChooseAnother }: ImportS
         />
       </ScreenScrollView>
       <ReadTaskBar task={task} onChooseAnother={onChooseAnother}>
-        <Button label={t("import.action")} onPress={() => task.start()} />
+        <DelayedButton label={t("import.action")} onPress={() => task.start()} />
       </ReadTaskBar>
     </>
   );

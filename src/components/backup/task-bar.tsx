@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DamagedContainerError } from "@/domain/backup/container-format";
@@ -6,12 +6,12 @@ import type { ContainerTaskState } from "@/hooks/use-container-task";
 import { useErrorMessage, useFormatter } from "@/hooks/use-language";
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
+import { DelayedButton } from "../ui/delayed-button";
 import { ProgressCard } from "../ui/progress-card";
 import { BottomBar } from "../ui/screen";
 
 /** The part of the progress bar that records take; files take the rest. */
 const RECORDS_SHARE = 0.05;
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface TaskBarProps {
   task: ContainerTaskState;
@@ -42,20 +42,9 @@ function TaskProgress({ task: { progress }, direction }: Omit<TaskBarProps, "chi
   );
 }
 
-/** It takes the position of the button that started the task, so it ignores the second half of a double tap. */
-function CancelButton({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const [isEnabled, setIsEnabled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return <Button variant="secondary" label={t("actions.cancel")} disabled={!isEnabled} onPress={onPress} />;
-}
-
 /** The bottom bar of a long task. Its progress and its failure stay visible however the content is scrolled. */
 export function TaskBar({ task, direction, children }: TaskBarProps): ReactElement {
-  const { t } = useTranslation("backup");
+  const { t } = useTranslation(["backup", "common"]);
   const getErrorMessage = useErrorMessage();
 
   if (task.isRunning) {
@@ -64,7 +53,7 @@ export function TaskBar({ task, direction, children }: TaskBarProps): ReactEleme
         <View className="-mx-3.5 -mb-1 -mt-2.5">
           <TaskProgress task={task} direction={direction} />
         </View>
-        <CancelButton onPress={task.cancel} />
+        <DelayedButton variant="secondary" label={t("common:actions.cancel")} onPress={task.cancel} />
       </BottomBar>
     );
   }

@@ -6,7 +6,7 @@ import { createAppContext, enterText, press, renderApp, waitUntilGone } from "@t
 import { buildWorkbook, setPickedDocument } from "@tests/support/spreadsheets";
 
 async function pressTwice(name) {
-  const button = await screen.findByRole("button", { name });
+  const button = await screen.findByRole("button", { name, disabled: false });
   await fireEvent.press(button);
   await fireEvent.press(button);
 }

@@ -46,8 +46,8 @@ export function DeleteCustomerSheet({ isOpen, customer, jobCount, onClose }: Del
   return (
     <ConfirmSheet
       isOpen={isOpen}
-      title={t("delete.title", { name: customer.name })}
-      message={t("delete.message")}
+      title={t("delete.title")}
+      message={t("delete.message", { name: customer.name })}
       confirmLabel={t("common:actions.delete")}
       onConfirm={confirmDeletion}
       onClose={onClose}

@@ -14,7 +14,12 @@ export function StepHero(props: Omit<HeroProps, "className">): ReactElement {
   }
   return (
     <View className="gap-1.5 p-2">
-      <Text role="heading" variant="heading" className="text-center">
+      <Text
+        role="heading"
+        variant="heading"
+        tone={props.tone === "danger" ? "danger" : "foreground"}
+        className="text-center"
+      >
         {props.title}
       </Text>
       <Text tone="muted" variant="secondary" className="text-center">

@@ -13,8 +13,9 @@ import {
 import type { ImportTable } from "@/domain/customer-import/import-table";
 import type { CustomerImport } from "@/hooks/use-customer-import";
 import { useFormatter } from "@/hooks/use-language";
-import { Button, TextButton } from "../../ui/button";
+import { TextButton } from "../../ui/button";
 import { Card, GroupedCell } from "../../ui/card";
+import { DelayedButton } from "../../ui/delayed-button";
 import { ErrorBanner } from "../../ui/error-banner";
 import { ProgressCard } from "../../ui/progress-card";
 import { Row } from "../../ui/row";
@@ -48,14 +49,14 @@ function ApplyBar({ flow, rows }: Omit<PreviewStepProps, "table">): ReactElement
           })}
           fraction={progress.completedCount / progress.totalCount}
         />
-        <Button variant="secondary" label={t("common:actions.cancel")} onPress={flow.cancel} />
+        <DelayedButton key="cancel" variant="secondary" label={t("common:actions.cancel")} onPress={flow.cancel} />
       </BottomBar>
     );
   }
   return (
     <BottomBar>
       <ErrorBanner error={flow.error} />
-      <Button
+      <DelayedButton
         label={t("import.preview.apply")}
         disabled={rows.every((row) => row.action === "error")}
         isLoading={flow.isBusy}
