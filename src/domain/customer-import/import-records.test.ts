@@ -25,6 +25,8 @@ describe("files as people save them", () => {
     ["upper-case headers", `NAME;PHONE;ADDRESS\n${SEMICOLON_ROWS}`],
     ["Hungarian headers", `Név;Telefonszám;Cím\n${SEMICOLON_ROWS}`],
     ["a repeated header", SEMICOLON_FILE.replace("Elm Court", "Name;Phone;Address\nElm Court")],
+    ["a rule of dashes", SEMICOLON_FILE.replace("\n", "\n----;---;----\n")],
+    ["a Markdown code fence", `\`\`\`csv\n${SEMICOLON_FILE}\`\`\`\n`],
     ["decomposed accents", SEMICOLON_FILE.normalize("NFD")],
     ["a placeholder for no value", SEMICOLON_FILE.replace(";;", ";N/A;")],
     ["a number guarded as text", SEMICOLON_FILE.replace("0117 496 0377", '="0117 496 0377"')],
@@ -56,6 +58,7 @@ describe("suggested mapping", () => {
     ["Name,E-mail 1 - Value\nAnn,a@b.example ::: c@d.example", { email: "a@b.example" }],
     ["Name,Contact\nAnn,0117 496 0377", { contactPerson: null, phone: "0117 496 0377" }],
     ["Nombre,ID,Referencia\nAcme,B123,C-7", { externalRef: "C-7" }],
+    ["Client,Job address,Mob\nAnn,1 Quay,07700 900123", { address: "1 Quay", phone: "07700 900123" }],
     ["No.,Name\n1,Acme", { externalRef: null }],
   ])("%j", (text, expectedFields) => {
     expect(readFields(text)).toMatchObject([expectedFields]);

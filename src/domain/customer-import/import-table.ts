@@ -7,6 +7,7 @@ import {
   type Sheet,
   type SheetRow,
 } from "../spreadsheet/sheet";
+import { cleanCellText } from "./cell-text";
 import { suggestColumns, type ColumnRole, type ImportColumn } from "./column-mapping";
 import { isTotalRow } from "./footer-rows";
 import { detectHeaderRowNumber } from "./header-row";
@@ -24,6 +25,11 @@ function createHeaderRepeatCheck(headers: string[]): (row: SheetRow) => boolean 
   const foldedHeaders = headers.map((header) => foldCell(header));
   return (row) =>
     foldedHeaders.length > 0 && foldedHeaders.every((header, index) => header === foldCell(row.cells[index]));
+}
+
+/** A row of only placeholders, such as a rule of dashes, counts as empty. */
+function hasValue(row: SheetRow): boolean {
+  return row.cells.some((cell) => cleanCellText(cell) !== "");
 }
 
 /** Splits `sheet` at `headerRowNumber` (null for no header), checks the limits and suggests a mapping. */
@@ -46,7 +52,7 @@ export function buildImportTable(
   }
   const headers = headerRow?.cells.slice(0, columnCount) ?? [];
   const isHeaderRepeat = createHeaderRepeatCheck(headers);
-  const dataRows = bodyRows.filter((row) => !isHeaderRepeat(row) && !isTotalRow(row));
+  const dataRows = bodyRows.filter((row) => hasValue(row) && !isHeaderRepeat(row) && !isTotalRow(row));
   return { sheet, headerRow, dataRows, columns: suggestColumns(headers, dataRows, columnCount) };
 }
 
