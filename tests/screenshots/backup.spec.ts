@@ -14,6 +14,14 @@ function setCryptoDelay(page, operation, delayMs) {
   );
 }
 
+/** Deletes a file or directory from the first data directory. */
+function deleteDataEntry(page, entryName) {
+  return page.evaluate(async (name) => {
+    const documents = await (await navigator.storage.getDirectory()).getDirectoryHandle("documents");
+    await (await documents.getDirectoryHandle("data-1")).removeEntry(name, { recursive: true });
+  }, entryName);
+}
+
 async function saveProgressScreenshot(preview, page, { operation, start, titleKey, name }) {
   await setCryptoDelay(page, operation, 200);
   await start();
@@ -113,4 +121,29 @@ test("a handover package, and the states that block a backup", async ({ preview,
   await preview.open("/");
   await preview.getText(t("backup:reminder.oldWork")).waitFor();
   await preview.saveScreenshot("backup-reminder");
+});
+
+test("a missing file, newer work and a damaged database", async ({ preview, page }) => {
+  const { t } = preview;
+  await preview.open("/backup/create?demo");
+  await deleteDataEntry(page, "logos");
+  await enterNewPassword(preview);
+  const file = await preview.receiveSharedFile(() => preview.press(t("backup:create.backup.action")));
+  await preview.saveScreenshot("backup-missing-file");
+
+  await preview.open("/customers");
+  await preview.press(t("customers:newCustomer"));
+  await preview.enterText(t("customers:fields.name"), "Ferry Café");
+  await preview.press(t("customers:form.save"));
+  await preview.getControl(t("customers:page.newJob")).waitFor();
+  await preview.open("/backup/restore");
+  await chooseFile(preview, "backup:open.backup.choose", file);
+  await submitPassword(preview);
+  await preview.getText(t("backup:restore.newerWorkTitle")).waitFor();
+  await preview.saveScreenshot("backup-restore-newer-work");
+
+  await deleteDataEntry(page, "jobseal.db");
+  await preview.open("/");
+  await preview.getText(t("backup:recovery.databaseDamaged.title")).waitFor();
+  await preview.saveScreenshot("backup-database-damaged");
 });
