@@ -5,6 +5,7 @@ import { createGreyJpeg, decodeImage, findRedMarkCenter } from "@tests/support/r
 import { createTestContext } from "@tests/support/test-context";
 import { getStoredFileUri } from "../storage/stored-files";
 import { deletePhotos } from "./delete-photos";
+import { setPhotoMarkup } from "./edit-photo";
 import { getPhotoCopyUri } from "./photo-copies";
 
 const OPTIONS = { maxEdge: 600, quality: 0.8 };
@@ -144,6 +145,15 @@ test("changed markup gets its own copy", async () => {
   const copy = await readCopy(context, { ...photo, markup: [{ ...CIRCLE, color: "blue" }] });
 
   expect(findRedMarkCenter(copy)).toBeNull();
+});
+
+test("saving new markup deletes the outdated copies", async () => {
+  const { context, photo } = await arrangePhoto();
+  await getPhotoCopyUri(context, photo, OPTIONS);
+
+  await setPhotoMarkup(context, photo.id, [CIRCLE]);
+
+  expect(await listCachedFiles(context)).toEqual([]);
 });
 
 test("deleting a photo deletes its copies", async () => {
