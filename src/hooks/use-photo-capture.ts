@@ -10,15 +10,28 @@ import { useForegroundChange } from "./use-app-state";
 import { reportPhotoFailures } from "./use-photo-queue";
 import { useServiceContext } from "./use-services";
 
+interface TakePhotoOptions extends CameraOptions {
+  /** Called once the shot is stored, possibly after the screen has closed. */
+  onAdded?: (photoId: string) => void;
+}
+
+interface PhotoCaptureOptions extends PickerOptions {
+  /** Called when the user has chosen library images, before they are processed. */
+  onImportStarted?: () => void;
+}
+
 export interface PhotoCapture {
   isCameraDenied: boolean;
-  takePhoto: (options?: CameraOptions) => void;
+  takePhoto: (options?: TakePhotoOptions) => void;
   importPhotos: () => void;
   openSettings: () => void;
 }
 
 /** Opens the camera or the library for a job. Both are available again as soon as the picker closes. */
-export function usePhotoCapture(jobId: string, { onBeforeLaunch }: PickerOptions = {}): PhotoCapture {
+export function usePhotoCapture(
+  jobId: string,
+  { onBeforeLaunch, onImportStarted }: PhotoCaptureOptions = {},
+): PhotoCapture {
   const { t } = useTranslation(["photos", "common"]);
   const context = useServiceContext();
   const { data: permission, refetch: refetchPermission } = useQuery({
@@ -52,17 +65,25 @@ export function usePhotoCapture(jobId: string, { onBeforeLaunch }: PickerOptions
   return {
     isCameraDenied: permission === "denied",
     openSettings: () => settings.mutate(),
-    takePhoto: (options) =>
+    takePhoto: ({ onAdded, ...options } = {}) =>
       picker.mutate(async () => {
         const cameraShot = await openCamera(context, jobId, { ...options, onBeforeLaunch });
         if (cameraShot) {
-          reportPhotoFailures(addCameraShot(context, cameraShot));
+          reportPhotoFailures(
+            addCameraShot(context, cameraShot).then((result) => {
+              result.photoIds.forEach((photoId) => onAdded?.(photoId));
+              return result;
+            }),
+          );
         }
       }),
     importPhotos: () =>
       picker.mutate(async () => {
         const images = await openLibrary(context, jobId, { onBeforeLaunch });
-        reportPhotoFailures(addPhotos(context, jobId, images));
+        if (images.length > 0) {
+          reportPhotoFailures(addPhotos(context, jobId, images));
+          onImportStarted?.();
+        }
       }),
   };
 }

@@ -2,7 +2,7 @@ import { UserError } from "@/domain/errors";
 import { getErrorMessage } from "./i18n";
 
 test("a UserError is translated into the given language", () => {
-  expect(getErrorMessage(new UserError("jobs:errors.titleRequired"), "de")).toBe("Geben Sie dem Auftrag einen Titel.");
+  expect(getErrorMessage(new UserError("editor:errors.title"), "de")).toBe("Geben Sie dem Auftrag einen Titel.");
 });
 
 test.each([

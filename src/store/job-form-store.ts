@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand";
-import { appendEntry, editRows, insertAt, moveItem, removeUnusedEntry, setNewTask } from "@/domain/job-form/form-edits";
+import { insertAt, moveItem } from "@/domain/arrays";
+import { appendEntry, editRows, removeUnusedEntry, setNewTask } from "@/domain/job-form/form-edits";
 import {
   findRow,
   getRows,

@@ -201,6 +201,31 @@ test("dragging a work item by its handle reorders the list", async ({ preview, p
   await expect(page.getByLabel("Work item 3")).toHaveValue("First");
 });
 
+test("holding a dragged work item at the top edge scrolls it to the start of a long list", async ({
+  preview,
+  page,
+}) => {
+  await preview.open("/");
+  await preview.press("Skip for now");
+  await createWorksheet(preview);
+  await typeTasks(
+    page,
+    "Add work item",
+    Array.from({ length: 40 }, (_, index) => `Task ${index + 1}`),
+  );
+  const handle = page.getByLabel("Reorder Task 40");
+  await handle.hover();
+  const { x, width } = await handle.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, 110, { steps: 10 });
+  await expect(page.getByRole("heading", { name: "Work items" })).toBeInViewport({ ratio: 1 });
+  await expect(handle).toBeInViewport();
+  await page.mouse.up();
+
+  await expect(page.getByLabel("Work item 1", { exact: true })).toHaveValue("Task 40");
+});
+
 test.describe("with a changeable time zone", () => {
   test.use({ timezoneId: "" });
 

@@ -24,7 +24,7 @@ function importFiles(preview, files) {
   return preview.chooseFiles(() => preview.press(preview.t("photos:actions.importPhotos")), files);
 }
 
-test("grid, selection, pairing and reordering", async ({ preview }) => {
+test("grid, selection, pairing and reordering", async ({ page, preview }) => {
   const { t, press, saveScreenshot } = preview;
   await preview.open("/?demo");
   await press(/Boiler swap/);
@@ -63,6 +63,13 @@ test("grid, selection, pairing and reordering", async ({ preview }) => {
   await press(new RegExp(t("photos:actions.reorder")));
   await preview.getText(t("photos:reorder.hint")).waitFor();
   await saveScreenshot("photos-reorder");
+  const targetBox = await getCell(preview, 2, "img").boundingBox();
+  await getCell(preview, 6, "img").hover();
+  await page.mouse.down();
+  await page.waitForTimeout(1000);
+  await page.mouse.move(targetBox.x + targetBox.width * 0.8, targetBox.y + targetBox.height * 0.9, { steps: 5 });
+  await saveScreenshot("photos-reorder-dragging");
+  await page.mouse.up();
   await press(t("common:actions.done"));
 
   await press(new RegExp(`^${t("editor:defects.pill")}`), "tab");
@@ -70,6 +77,14 @@ test("grid, selection, pairing and reordering", async ({ preview }) => {
   await press(t("editor:defects.fromJob"));
   await getCell(preview, 1, "checkbox").click();
   await saveScreenshot("photos-picker");
+
+  await press(t("common:actions.done"));
+  await page.getByText(t("editor:defects.choosePhotos")).waitFor({ state: "detached" });
+  await page.evaluate(() => (window.createImageBitmap = () => new Promise(() => undefined)));
+  await press(t("editor:defects.takePhoto"));
+  await preview.shootDemoPhoto("gutter");
+  await page.getByLabel(t("photos:cell.queued")).last().scrollIntoViewIfNeeded();
+  await saveScreenshot("photos-defect-shot-queued");
 });
 
 test("camera denied, importing and an unreadable file", async ({ page, preview }) => {
@@ -89,13 +104,18 @@ test("camera denied, importing and an unreadable file", async ({ page, preview }
   await saveScreenshot("photos-importing");
 });
 
-test("a camera shot that cannot be added, and an empty grid", async ({ page, preview }) => {
+test("an added shot, an empty grid and a shot that cannot be added", async ({ page, preview }) => {
   const { t, press, saveScreenshot } = preview;
   await openQuickJob(preview, "/?demo");
+  await press(t("photos:actions.takePhoto"));
+  await preview.shootDemoPhoto("radiator");
+  await preview.getText(t("editor:photoAdded.message")).waitFor();
+  await saveScreenshot("photos-shot-added");
+
   await press(t("photos:actions.select"));
   await press(t("photos:actions.selectAll"));
   await press(t("common:actions.delete"));
-  await preview.getText(t("photos:delete.title", { count: 2 })).waitFor();
+  await preview.getText(t("photos:delete.title", { count: 3 })).waitFor();
   await press(t("common:actions.delete"));
   await preview.getText(t("photos:grid.emptyMessage")).scrollIntoViewIfNeeded();
   await saveScreenshot("photos-empty");

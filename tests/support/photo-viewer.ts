@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
+import { getPhoto } from "@/db/photos";
 import { yieldToEventLoop } from "@/domain/async";
-import { renderApp } from "./render-app";
+import { createTestJob, createTestPhoto } from "./fixtures";
+import { createAppContext, renderApp } from "./render-app";
 
 /** A 4:3 photo fills it exactly, so the view point (200, 150) is the image point (0.5, 0.5). */
 const VIEW_LAYOUT = { x: 0, y: 0, width: 400, height: 300 };
@@ -19,6 +21,23 @@ export async function renderViewer(device, photo) {
   const app = await renderApp(device, getViewerUrl(photo));
   await layoutViewer();
   return app;
+}
+
+/** A job with two photos; `fields` apply to the first. */
+export async function arrangeViewerJob(fields = {}) {
+  const context = await createAppContext();
+  const job = await createTestJob(context);
+  const photo = await createTestPhoto(context, job.id, { width: 1600, height: 1200, ...fields });
+  const secondPhoto = await createTestPhoto(context, job.id, { name: "boiler-after", note: "New boiler" });
+  const expectStored = (expected) =>
+    waitFor(async () => expect(await getPhoto(context.database, photo.id)).toMatchObject(expected));
+  return { context, photo, secondPhoto, expectStored };
+}
+
+export async function openViewer(fields) {
+  const arranged = await arrangeViewerJob(fields);
+  await renderViewer(arranged.context.device, arranged.photo);
+  return arranged;
 }
 
 /** Puts a finger on `photo` at `[x, y]`, in view points. */

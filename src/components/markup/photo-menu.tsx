@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Photo, PhotoPair } from "@/domain/photo";
@@ -6,11 +5,10 @@ import { useAppMutation } from "@/hooks/use-app-mutation";
 import { usePhotoCapture } from "@/hooks/use-photo-capture";
 import type { PhotoEdits } from "@/hooks/use-photo-edits";
 import { useServiceContext } from "@/hooks/use-services";
-import { useUnpairPhotos } from "@/hooks/use-unpair-photos";
-import { swapPair } from "@/services/photos/pair-photos";
 import { sharePhoto } from "@/services/photos/share-photo";
 import { DeletePhotosSheet } from "../photos/delete-photos-sheet";
-import { openPairScreen } from "../photos/photo-routes";
+import { openNewDefect } from "../photos/photo-routes";
+import { usePairMenuItems } from "../photos/use-pair-menu-items";
 import { IconButton } from "../ui/button";
 import { MenuSheet, type MenuItem } from "../ui/menu-sheet";
 
@@ -28,35 +26,17 @@ export function PhotoMenu({ photo, pair, photoNumber, isPhotoAvailable, edits }:
   const { t } = useTranslation(["markup", "photos", "common"]);
   const context = useServiceContext();
   const [openSheet, setOpenSheet] = useState<"menu" | "delete" | null>(null);
-  const { id: photoId, jobId } = photo;
   // Android can end the process behind the camera.
-  const capture = usePhotoCapture(jobId, { onBeforeLaunch: async () => void (await edits.saveEdits()) });
-  const unpairing = useUnpairPhotos();
+  const capture = usePhotoCapture(photo.jobId, { onBeforeLaunch: edits.saveEdits });
+  const getPairItems = usePairMenuItems(capture);
   const action = useAppMutation({ mutationFn: (runAction: () => Promise<void>) => runAction() });
 
   async function createDefect(): Promise<void> {
     if (await edits.saveEdits()) {
-      router.dismissTo({ pathname: "/job/[jobId]", params: { jobId, defectPhotoId: photoId } });
+      openNewDefect(photo);
     }
   }
 
-  const pairItems: MenuItem[] = pair
-    ? [
-        { label: t("photos:actions.viewPair"), icon: "eye", onPress: () => openPairScreen(jobId, pair.pairId) },
-        {
-          label: t("photos:actions.swap"),
-          icon: "swap-horizontal",
-          onPress: () => action.mutate(() => swapPair(context, pair.pairId)),
-        },
-        { label: t("photos:actions.unpair"), icon: "unlink", onPress: () => unpairing.mutate(pair) },
-      ]
-    : [
-        {
-          label: t("photos:actions.takeAfterPhoto"),
-          icon: "camera",
-          onPress: () => capture.takePhoto({ beforePhotoId: photoId }),
-        },
-      ];
   const items: MenuItem[] = [
     {
       label: t(photo.markup.length > 0 ? "menu.shareWithMarkup" : "menu.share"),
@@ -64,8 +44,8 @@ export function PhotoMenu({ photo, pair, photoNumber, isPhotoAvailable, edits }:
       disabled: !isPhotoAvailable,
       onPress: () => action.mutate(() => sharePhoto(context, photo, photoNumber)),
     },
-    ...pairItems,
-    { label: t("menu.createDefect"), icon: "warning", onPress: () => action.mutate(createDefect) },
+    { label: t("photos:actions.createDefect"), icon: "warning", onPress: () => action.mutate(createDefect) },
+    ...getPairItems(photo, pair),
     {
       label: t("photos:actions.deletePhoto"),
       icon: "trash",

@@ -7,7 +7,11 @@ import { Text } from "../ui/text";
 export function PhotoBadge({ label, icon }: { label?: string; icon?: IconName }): ReactElement {
   return (
     <View className="min-h-[22px] min-w-[22px] max-w-full flex-row items-center justify-center rounded-full bg-black/70 px-1">
-      {icon && <Icon name={icon} size={12} tone="white" />}
+      {icon && (
+        <View className={label ? "pl-1" : undefined}>
+          <Icon name={icon} size={12} tone="white" />
+        </View>
+      )}
       {!!label && (
         <Text
           variant="caption"

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listJobPhotos } from "@/db/photos";
 import { persistShot } from "@/services/photos/camera-shots";
 import { pairPhotos } from "@/services/photos/pair-photos";
-import { addCleanup } from "@tests/support/cleanup";
+import { deleteAllPhotoCopies } from "@/services/photos/photo-copies-directory";
 import { createTestJob } from "@tests/support/fixtures";
 import { fillJob, takeShot, writeImageFile, writeUnreadableFile } from "@tests/support/photo-fixtures";
 import { createAppContext, press, renderApp, waitUntilGone } from "@tests/support/render-app";
@@ -28,14 +28,6 @@ function pauseResizing() {
   return resume;
 }
 
-/** Sortables passes dependency arrays that Reanimated ignores on a phone, and Jest's scroll view has no native tag. */
-function ignoreSortablesWarnings() {
-  const { warn } = console;
-  const pattern = /Dependencies should only be used on the web|animatedRef is not initialized in useScrollOffset/;
-  const spy = jest.spyOn(console, "warn").mockImplementation((...values) => pattern.test(values[0]) || warn(...values));
-  addCleanup("test", () => spy.mockRestore());
-}
-
 describe("adding photos", () => {
   test("the camera is ready again while earlier shots wait behind placeholders", async () => {
     context.device.script.cameraPaths = [await writeImageFile(context), await writeImageFile(context)];
@@ -50,6 +42,17 @@ describe("adding photos", () => {
     expect(screen.getAllByLabelText("Adding photo")).toHaveLength(2);
     resumeResizing();
     await screen.findByText("Photos · 2");
+  });
+
+  test("Mark up opens the shot that was just added", async () => {
+    await fillJob(context, job.id, 2);
+    context.device.script.cameraPaths = [await writeImageFile(context)];
+    await openEditor();
+    await press("Take photo");
+
+    await press("Mark up");
+
+    expect(await screen.findByText("3 of 3")).toBeOnTheScreen();
   });
 
   test("a double tap opens the camera once", async () => {
@@ -176,16 +179,74 @@ describe("the grid", () => {
     expect(await findCell("Photo 1, Before")).toBeOnTheScreen();
   });
 
-  test("an accessibility action reorders a photo", async () => {
-    ignoreSortablesWarnings();
-    const [first, second, third] = await fillJob(context, job.id, 3);
-    await renderApp(context.device, `/job/${job.id}/photos/reorder`);
+  test("a thumbnail that fails to load after an emptied cache is rebuilt", async () => {
+    const { files } = context.device;
+    await fillJob(context, job.id, 1);
+    await openEditor();
+    const image = await waitFor(() => {
+      const images = screen.container.queryAll((node) => node.props.source?.[0]?.uri);
+      expect(images).toHaveLength(1);
+      return images[0];
+    });
+    await deleteAllPhotoCopies(files);
 
-    await fireEvent(await screen.findByLabelText("Photo 1"), "accessibilityAction", {
+    await fireEvent(image, "error", { nativeEvent: { error: "File not found" } });
+
+    await waitFor(async () => expect(await files.getFileSize(image.props.source[0].uri)).toBeGreaterThan(0));
+  });
+
+  test("Create defect labels the photo with the defect's number", async () => {
+    await fillJob(context, job.id, 1);
+    await openEditor();
+
+    await fireEvent(await findCell("Photo 1"), "longPress");
+    await press(/Create defect/);
+    await press("From job");
+
+    expect(await screen.findByRole("checkbox", { name: "Photo 1, defect 1" })).toBeChecked();
+  });
+});
+
+describe("the Reorder screen", () => {
+  const openReorderScreen = () => renderApp(context.device, `/job/${job.id}/photos/reorder`);
+
+  async function moveFirstPhotoLater() {
+    await fireEvent(await screen.findByLabelText(/^Photo 1/), "accessibilityAction", {
       nativeEvent: { actionName: "moveLater" },
     });
+  }
+
+  test("mounts only the cells near the screen when the job has 300 photos", async () => {
+    await fillJob(context, job.id, 300);
+
+    await openReorderScreen();
+
+    expect((await screen.findAllByLabelText(/^Photo \d+$/)).length).toBeLessThan(40);
+  });
+
+  test("an accessibility action moves a photo", async () => {
+    const [first, second, third] = await fillJob(context, job.id, 3);
+    await openReorderScreen();
+
+    await moveFirstPhotoLater();
 
     await waitFor(async () => expect(await listPhotoIds()).toEqual([second.id, first.id, third.id]));
+  });
+
+  test("a failed save shows the stored order again", async () => {
+    const [before, after] = await fillJob(context, job.id, 2);
+    await pairPhotos(context, { beforePhotoId: before.id, afterPhotoId: after.id });
+    await context.database.runTransaction((transaction) =>
+      transaction.execute(
+        "CREATE TRIGGER reject_update BEFORE UPDATE ON photos BEGIN SELECT RAISE(ABORT, 'disk is full'); END",
+      ),
+    );
+    await openReorderScreen();
+
+    await moveFirstPhotoLater();
+
+    await screen.findByText(/out of storage/);
+    expect(await screen.findByLabelText("Photo 1, Before")).toBeOnTheScreen();
   });
 });
 

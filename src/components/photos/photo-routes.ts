@@ -1,8 +1,13 @@
 import { router } from "expo-router";
 import type { Photo } from "@/domain/photo";
 
-export function openPhotoViewer({ id, jobId }: Photo): void {
+export function openPhotoViewer({ id, jobId }: Pick<Photo, "id" | "jobId">): void {
   router.navigate({ pathname: "/job/[jobId]/photo/[photoId]", params: { jobId, photoId: id } });
+}
+
+/** Returns to the job's editor, which opens a new defect with `photo`. */
+export function openNewDefect({ id, jobId }: Photo): void {
+  router.dismissTo({ pathname: "/job/[jobId]", params: { jobId, defectPhotoId: id } });
 }
 
 export function openPairScreen(jobId: string, pairId: string): void {

@@ -19,7 +19,7 @@ function getCornerClasses({ cells, isFirst, nextRowCellCount }: PhotoRow, column
   );
 }
 
-function QueuedPhotoPlaceholder({ cell }: { cell: PlaceholderCell }): ReactElement {
+export function QueuedPhotoPlaceholder({ cell }: { cell: PlaceholderCell }): ReactElement {
   const { t } = useTranslation("photos");
   return (
     <View

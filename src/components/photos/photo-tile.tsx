@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import { use, type ReactElement } from "react";
 import { View } from "react-native";
 import { cn } from "../ui/class-names";
 import { Icon } from "../ui/icon";
+import { DefectNumbersContext } from "./defect-numbers-context";
 import { PhotoBadge } from "./photo-badge";
 import type { PhotoCell } from "./photo-rows";
 import { PhotoThumbnail } from "./photo-thumbnail";
@@ -32,12 +33,14 @@ interface PhotoTileProps {
 export function PhotoTile({ cell, isSelected }: PhotoTileProps): ReactElement {
   const pairLabel = usePhotoLabels().getPairLabel(cell);
   const { photo } = cell;
+  const defectNumbers = use(DefectNumbersContext)[photo.id];
   return (
     <>
       <PhotoThumbnail photo={photo} className="absolute inset-0" />
       {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       <View aria-hidden className="absolute inset-x-1.5 bottom-1.5 flex-row flex-wrap-reverse gap-1">
         {pairLabel !== null && <PhotoBadge label={pairLabel} />}
+        {defectNumbers !== undefined && <PhotoBadge icon="warning" label={defectNumbers} />}
         {!!photo.note && <PhotoBadge icon="chatbox" />}
       </View>
       {photo.markup.length > 0 && (

@@ -1,26 +1,37 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
+import Animated, { useReducedMotion } from "react-native-reanimated";
 import type { PhotoMove } from "@/services/photos/move-photo";
+import { cn } from "../ui/class-names";
 import { PhotoBadge } from "./photo-badge";
 import type { PhotoCell } from "./photo-rows";
 import { PhotoTile } from "./photo-tile";
+import { getCellOrigin, type ReorderLayout } from "./reorder-layout";
 import { usePhotoLabels } from "./use-photo-labels";
-import { useIsThumbnailNeeded, type ReorderViewport } from "./use-reorder-viewport";
 
-interface ReorderCellProps {
-  cell: PhotoCell;
-  photoCount: number;
-  viewport: ReorderViewport;
+const SLIDE_DURATION_MS = 180;
+
+interface ReorderCellProps extends PhotoCell {
+  layout: ReorderLayout;
+  /** The cell then marks where the photo will land. */
+  isDragged: boolean;
   onMove: (move: PhotoMove) => void;
 }
 
-/** A draggable cell. Screen readers move it through its accessibility actions. */
-export function ReorderCell({ cell, photoCount, viewport, onMove }: ReorderCellProps): ReactElement {
+/** Slides to the position of its index. Screen readers move it through its accessibility actions. */
+export const ReorderCell = memo(function ReorderCell({
+  layout,
+  isDragged,
+  onMove,
+  ...cell
+}: ReorderCellProps): ReactElement {
   const { t } = useTranslation("photos");
   const { getCellLabel } = usePhotoLabels();
-  const isThumbnailNeeded = useIsThumbnailNeeded(viewport, cell);
+  const isMotionReduced = useReducedMotion();
   const { photo, index } = cell;
+  const { cellCount: photoCount, cellSize } = layout;
+  const { x, y } = getCellOrigin(index, layout);
   const moves = (
     [
       { name: "moveEarlier", toIndex: index - 1 },
@@ -39,22 +50,28 @@ export function ReorderCell({ cell, photoCount, viewport, onMove }: ReorderCellP
   }
 
   return (
-    <View
+    <Animated.View
       accessible
       role="img"
       aria-label={getCellLabel(cell)}
       accessibilityActions={moves.map(({ name }) => ({ name, label: t(`actions.${name}`) }))}
       onAccessibilityAction={(event) => runAction(event.nativeEvent.actionName)}
-      className="aspect-square overflow-hidden rounded-xl border-continuous bg-fill"
+      className="absolute overflow-hidden rounded-xl border-continuous bg-fill"
+      style={{
+        left: x,
+        top: y,
+        width: cellSize,
+        height: cellSize,
+        transitionProperty: ["left", "top"],
+        transitionDuration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
+      }}
     >
-      {isThumbnailNeeded && (
-        <View className="pointer-events-none flex-1">
-          <PhotoTile cell={cell} />
-          <View className="absolute right-1.5 top-1.5">
-            <PhotoBadge label={String(index + 1)} />
-          </View>
+      <View className={cn("pointer-events-none flex-1", isDragged && "opacity-30")}>
+        <PhotoTile cell={cell} />
+        <View className="absolute right-1.5 top-1.5">
+          <PhotoBadge label={String(index + 1)} />
         </View>
-      )}
-    </View>
+      </View>
+    </Animated.View>
   );
-}
+});

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
-import Sortable from "react-native-sortables";
+import { moveItem } from "@/domain/arrays";
 import type { Photo } from "@/domain/photo";
 import { navigateBack } from "@/hooks/navigation";
 import { showErrorToast, useAppMutation } from "@/hooks/use-app-mutation";
@@ -10,61 +9,40 @@ import { useServiceContext } from "@/hooks/use-services";
 import { movePhoto, type PhotoMove } from "@/services/photos/move-photo";
 import { Button } from "../ui/button";
 import { EmptyState } from "../ui/empty-state";
-import { playTapHaptic } from "../ui/haptics";
 import { QueryScreen } from "../ui/query-screen";
 import { BottomBar, Screen } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
 import { Text } from "../ui/text";
-import { buildPhotoCells } from "./photo-rows";
-import { ReorderCell } from "./reorder-cell";
-import { REORDER_COLUMN_COUNT, REORDER_GAP, REORDER_MARGIN, useReorderViewport } from "./use-reorder-viewport";
+import { ReorderGrid } from "./reorder-grid";
 
-const SCROLL_THROTTLE_MS = 50;
+/** Applying `move` to photos that already include it changes nothing. */
+function applyMove(photos: Photo[], move: PhotoMove): Photo[] {
+  const fromIndex = photos.findIndex(({ id }) => id === move.photoId);
+  return moveItem(photos, fromIndex, move.toIndex);
+}
 
-function SortablePhotoGrid({ jobId, photos }: { jobId: string; photos: Photo[] }): ReactElement {
+/** Shows a move at once, and the stored order again when saving it fails. */
+function SavingReorderGrid({ jobId, photos }: { jobId: string; photos: Photo[] }): ReactElement {
   const context = useServiceContext();
-  const scrollableRef = useAnimatedRef<Animated.ScrollView>();
-  const viewport = useReorderViewport();
-  const [failureCount, setFailureCount] = useState(0);
+  const [lastMove, setLastMove] = useState<PhotoMove | null>(null);
   const moving = useAppMutation({
     mutationFn: (move: PhotoMove) => movePhoto(context, jobId, move),
     allowsOverlap: true,
     onError(error) {
       showErrorToast(error);
-      setFailureCount((count) => count + 1);
+      setLastMove(null);
     },
   });
 
-  return (
-    <Animated.ScrollView
-      ref={scrollableRef}
-      scrollEventThrottle={SCROLL_THROTTLE_MS}
-      onScroll={(event) => viewport.setState({ scrollOffset: event.nativeEvent.contentOffset.y })}
-      contentContainerStyle={{ paddingHorizontal: REORDER_MARGIN, paddingBottom: REORDER_MARGIN }}
-    >
-      <Sortable.Grid
-        // The grid keeps the dropped order by itself, so after a failed save it remounts to show the stored one.
-        key={failureCount}
-        data={buildPhotoCells(photos)}
-        keyExtractor={(cell) => cell.photo.id}
-        renderItem={({ item }) => (
-          <ReorderCell cell={item} photoCount={photos.length} viewport={viewport} onMove={moving.mutate} />
-        )}
-        columns={REORDER_COLUMN_COUNT}
-        rowGap={REORDER_GAP}
-        columnGap={REORDER_GAP}
-        scrollableRef={scrollableRef}
-        onDragStart={({ key }) => {
-          playTapHaptic();
-          viewport.setState({ draggedPhotoId: key });
-        }}
-        onDragEnd={({ key, toIndex }) => moving.mutate({ photoId: key, toIndex })}
-      />
-    </Animated.ScrollView>
-  );
+  function saveMove(move: PhotoMove): void {
+    setLastMove(move);
+    moving.mutate(move);
+  }
+
+  return <ReorderGrid photos={lastMove ? applyMove(photos, lastMove) : photos} onMove={saveMove} />;
 }
 
-/** A separate screen because a sortable grid mounts every cell. Each drop is saved at once. */
+/** A separate screen, because in the editor's grid a long press opens the photo's menu. */
 export function ReorderScreen({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation(["photos", "common"]);
   return (
@@ -79,7 +57,7 @@ export function ReorderScreen({ jobId }: { jobId: string }): ReactElement {
               <Text variant="secondary" tone="muted" className="px-6 pb-3 text-center">
                 {t("reorder.hint")}
               </Text>
-              <SortablePhotoGrid jobId={jobId} photos={photos} />
+              <SavingReorderGrid jobId={jobId} photos={photos} />
             </>
           )}
           <BottomBar>

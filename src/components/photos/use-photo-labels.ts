@@ -1,6 +1,8 @@
+import { use } from "react";
 import { useTranslation } from "react-i18next";
 import type { Photo } from "@/domain/photo";
 import { useFormatter } from "@/hooks/use-language";
+import { DefectNumbersContext } from "./defect-numbers-context";
 import type { PhotoCell } from "./photo-rows";
 
 interface PhotoLabels {
@@ -15,6 +17,7 @@ interface PhotoLabels {
 export function usePhotoLabels(): PhotoLabels {
   const { t } = useTranslation(["photos", "common"]);
   const formatter = useFormatter();
+  const defectNumbers = use(DefectNumbersContext);
 
   function getPairLabel({ photo, pairNumber }: PhotoCell): string | null {
     return photo.pairRole && [t(`common:pairRole.${photo.pairRole}`), pairNumber].filter(Boolean).join(" ");
@@ -28,6 +31,7 @@ export function usePhotoLabels(): PhotoLabels {
         getPairLabel(cell),
         cell.photo.note && t("cell.hasNote"),
         cell.photo.markup.length > 0 && t("cell.hasMarkup"),
+        cell.photo.id in defectNumbers && t("cell.defects", { numbers: defectNumbers[cell.photo.id] }),
       ]
         .filter(Boolean)
         .join(", "),

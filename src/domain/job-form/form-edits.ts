@@ -18,16 +18,6 @@ export function editRows<Section extends RowSection>(
   return { ...form, [section]: edit(getRows(form, section)) };
 }
 
-export function insertAt<Item>(items: Item[], index: number, item: Item): Item[] {
-  return [...items.slice(0, index), item, ...items.slice(index)];
-}
-
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const item = items[fromIndex];
-  const otherItems = items.filter((_, index) => index !== fromIndex);
-  return item === undefined || toIndex < 0 ? items : insertAt(otherItems, toIndex, item);
-}
-
 export function setNewTask(form: JobForm, section: TaskSection, task: FormRow<TaskSection> | null): JobForm {
   return { ...form, newTasks: { ...form.newTasks, [section]: task } };
 }

@@ -9,7 +9,7 @@ export type NewJob = Pick<Job, "title" | "kind"> & Partial<Pick<Job, "customerId
 export function buildJob(context: ServiceContext, fields: NewJob): Job {
   const title = fields.title.trim();
   if (title === "") {
-    throw new UserError("jobs:errors.titleRequired");
+    throw new UserError("editor:errors.title");
   }
   const now = new Date().toISOString();
   return {

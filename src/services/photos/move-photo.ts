@@ -1,5 +1,6 @@
 import { recordJobEvent } from "@/db/jobs";
 import { listJobPhotos, updateSortOrders } from "@/db/photos";
+import { moveItem } from "@/domain/arrays";
 import type { ServiceContext } from "../service-context";
 
 export interface PhotoMove {
@@ -16,9 +17,7 @@ export function movePhoto(context: ServiceContext, jobId: string, { photoId, toI
     if (fromIndex === -1 || fromIndex === clampedIndex) {
       return;
     }
-    photoIds.splice(fromIndex, 1);
-    photoIds.splice(clampedIndex, 0, photoId);
-    await updateSortOrders(transaction, photoIds);
+    await updateSortOrders(transaction, moveItem(photoIds, fromIndex, clampedIndex));
     await recordJobEvent(transaction, jobId, "contentChanged");
   });
 }

@@ -4,8 +4,10 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { SEVERITIES } from "@/domain/job";
 import type { FormRow } from "@/domain/job-form/job-form";
+import { isBlank } from "@/domain/job-form/validation";
 import { useJobForm, useJobFormSession } from "@/hooks/use-job-form";
 import type { PhotoCapture } from "@/hooks/use-photo-capture";
+import { useJobPhotos } from "@/hooks/use-photos";
 import { toCalendarDate } from "@/i18n/format";
 import { RowGroup } from "../../ui/card";
 import { Checkbox } from "../../ui/checkbox";
@@ -28,6 +30,8 @@ export function DefectFields({
   const getErrorText = useErrorText();
   const session = useJobFormSession();
   const usedLocations = useJobForm(useShallow(({ form }) => form.defects.map((defect) => defect.location).reverse()));
+  const { data: jobPhotos = [] } = useJobPhotos(session.jobId);
+  const photoNotes = jobPhotos.filter(({ id }) => row.photoIds.includes(id)).flatMap(({ note }) => note ?? []);
   const updateDefect = (changes: Partial<FormRow<"defects">>): void => session.updateRow("defects", row.id, changes);
   const descriptionRef = useRef<TextInputHandle>(null);
 
@@ -41,16 +45,25 @@ export function DefectFields({
   return (
     <>
       <RowGroup>
-        <TextField
-          ref={descriptionRef}
-          multiline
-          autoFocus={shouldFocus}
-          label={t("defects.description")}
-          placeholder={t("defects.descriptionHint")}
-          value={row.description}
-          error={getErrorText(errors.description)}
-          onChangeText={(description) => updateDefect({ description })}
-        />
+        <View>
+          <TextField
+            ref={descriptionRef}
+            multiline
+            autoFocus={shouldFocus && isBlank(row.description)}
+            label={t("defects.description")}
+            placeholder={t("defects.descriptionHint")}
+            value={row.description}
+            error={getErrorText(errors.description)}
+            onChangeText={(description) => updateDefect({ description })}
+          />
+          {isBlank(row.description) && (
+            <SuggestionChips
+              candidates={photoNotes}
+              query=""
+              onSelect={(description) => updateDefect({ description })}
+            />
+          )}
+        </View>
         <View>
           <TextField
             label={t("defects.location")}

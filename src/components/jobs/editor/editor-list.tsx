@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ScrollViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -11,10 +11,11 @@ import type { PhotoGrid } from "../../photos/use-photo-grid";
 import { Card } from "../../ui/card";
 import { Row } from "../../ui/row";
 import { NewEntryRow, NewTaskRow } from "./add-rows";
+import { EditorCell, EditorItemsContext } from "./editor-cell";
 import type { EditorItem } from "./editor-items";
 import { EntryRow } from "./entry-row";
 import { SectionHeading } from "./section-heading";
-import { DraggableCell, TaskDragProvider } from "./task-drag";
+import { TaskDragProvider } from "./task-drag";
 import { TaskRow } from "./task-row";
 import type { EditorListRef } from "./use-editor-scroll";
 
@@ -23,6 +24,11 @@ const KEYBOARD_CLEARANCE = 112;
 const TASK_ROW_HEIGHT = 53;
 /** Keeps a short worksheet mounted whole, so that its section pills jump to measured positions. */
 const DRAW_DISTANCE = 600;
+
+/** FlashList keeps 0.6 of `drawDistance` behind the scroll direction, and must not recycle the dragged row's cell. */
+function getDrawDistance(dragScrollDistance: number): number {
+  return DRAW_DISTANCE * (1 + Math.ceil((2 * Math.abs(dragScrollDistance)) / DRAW_DISTANCE));
+}
 
 function EditorScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
@@ -62,6 +68,8 @@ export function EditorList({
   canExpand,
   onScroll,
 }: EditorListProps): ReactElement {
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE);
+
   /** An added row pushes the input down, so the list follows it to keep it above the keyboard. */
   function followNewTaskRow(): void {
     requestAnimationFrame(() => {
@@ -96,23 +104,25 @@ export function EditorList({
   }
 
   return (
-    <TaskDragProvider listRef={listRef}>
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => `${item.section}:${item.type}`}
-        renderItem={({ item }) => <View className="px-4">{renderContent(item)}</View>}
-        renderScrollComponent={EditorScrollView}
-        CellRendererComponent={DraggableCell}
-        ListFooterComponent={<View className="pb-4">{canExpand && <ExpandCard />}</View>}
-        drawDistance={DRAW_DISTANCE}
-        // Anchoring to the first visible row would scroll the list when that row is reordered.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        onScroll={onScroll}
-      />
+    <TaskDragProvider listRef={listRef} onScrolled={(distance) => setDrawDistance(getDrawDistance(distance))}>
+      <EditorItemsContext value={items}>
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => `${item.section}:${item.type}`}
+          renderItem={({ item }) => <View className="px-4">{renderContent(item)}</View>}
+          renderScrollComponent={EditorScrollView}
+          CellRendererComponent={EditorCell}
+          ListFooterComponent={<View className="pb-4">{canExpand && <ExpandCard />}</View>}
+          drawDistance={drawDistance}
+          // Anchoring to the first visible row would scroll the list when that row is reordered.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          onScroll={onScroll}
+        />
+      </EditorItemsContext>
     </TaskDragProvider>
   );
 }

@@ -13,7 +13,7 @@ import { ChecklistSources } from "./checklist-sources";
 import { DatesFields } from "./dates-fields";
 import { EntrySheet } from "./entry-sheet";
 import { SiteFields } from "./site-fields";
-import { hideUndoToast } from "./use-undo-toast";
+import { hideActionToast } from "./use-undo-toast";
 
 /** Shows the sheet that the form store names, so that a resumed draft reopens it. */
 export function EditorSheets({ capture }: { capture: PhotoCapture }): ReactElement {
@@ -27,7 +27,7 @@ export function EditorSheets({ capture }: { capture: PhotoCapture }): ReactEleme
   useEffect(() => {
     if (openType) {
       Keyboard.dismiss();
-      hideUndoToast();
+      hideActionToast();
     }
   }, [openType]);
 

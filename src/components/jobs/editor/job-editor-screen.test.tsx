@@ -1,43 +1,13 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getDraftJson } from "@/db/drafts";
-import { getJobSections } from "@/db/job-sections";
 import { getJob } from "@/db/jobs";
-import { createTestCustomer, createTestJob, createTestPhoto } from "@tests/support/fixtures";
-import { CHECKLIST_ITEM, createTestWorksheet, DEFECT, MATERIAL, WORK_ITEM } from "@tests/support/job-forms";
+import { createTestCustomer, createTestJob } from "@tests/support/fixtures";
+import { closeSheet, leaveEditor, openJob, openWorksheet, waitForJobsList } from "@tests/support/job-editor";
+import { CHECKLIST_ITEM, createTestWorksheet, MATERIAL, WORK_ITEM } from "@tests/support/job-forms";
 import { createAppContext, enterText, press, renderApp, setAppState, waitUntilGone } from "@tests/support/render-app";
-import { getDemoPhotoPath } from "@tests/support/test-context";
 
 const SECOND_WORK_ITEM = { id: "work-2", description: "Fit flue", done: false };
-
-/** Opens the job from the Jobs list, so that there is a screen to go back to. */
-async function openJob(context) {
-  const app = await renderApp(context.device);
-  await press(/Boiler swap/);
-  await screen.findByLabelText("Job title");
-  return app;
-}
-
-async function openWorksheet(sections, fields) {
-  const context = await createAppContext();
-  const job = await createTestWorksheet(context, sections, fields);
-  const app = await openJob(context);
-  return { context, job, app, readSections: () => getJobSections(context.database, job.id) };
-}
-
-function waitForJobsList() {
-  return waitFor(() => expect(screen.queryByLabelText("Job title", { includeHiddenElements: true })).toBeNull());
-}
-
-async function leaveEditor() {
-  await press("Back");
-  await waitForJobsList();
-}
-
-async function closeSheet() {
-  await press("Close");
-  await waitUntilGone("Done");
-}
 
 describe("leaving", () => {
   test("the system's back action saves the job", async () => {
@@ -209,52 +179,5 @@ describe("rows", () => {
     await press("Use Copper pipe, 22 mm");
 
     expect(screen.getByLabelText("Unit")).toHaveDisplayValue("m");
-  });
-});
-
-describe("defects", () => {
-  test("Save and add next offers the last location", async () => {
-    const { readSections } = await openWorksheet({ defects: [DEFECT] });
-    await press(/Cracked plaster/);
-
-    await press("Save and add next");
-    await enterText("Description", "Loose socket");
-    await press("Use Kitchen");
-    await closeSheet();
-    await leaveEditor();
-
-    expect((await readSections()).defects[1]).toMatchObject({ defectNumber: 2, location: "Kitchen" });
-  });
-
-  test("a photo taken in the sheet is linked to the defect", async () => {
-    const { context, readSections } = await openWorksheet({ defects: [DEFECT] });
-    context.device.script.cameraPaths = [getDemoPhotoPath("wall-crack")];
-    await press(/Cracked plaster/);
-    await screen.findByText("From job");
-
-    await press("Take photo");
-    await screen.findByLabelText("Remove photo 1 from this defect");
-    await closeSheet();
-    await leaveEditor();
-
-    expect((await readSections()).defects[0].photoIds).toHaveLength(1);
-  });
-
-  test("Create defect on a photo expands a quick job to a worksheet with that defect", async () => {
-    const context = await createAppContext();
-    const job = await createTestJob(context);
-    const photo = await createTestPhoto(context, job.id);
-    await openJob(context);
-
-    await press("Photo 1");
-    await screen.findByTestId("photo-canvas");
-    await press("More");
-    await press(/Create defect/);
-    await enterText("Description", "Leak");
-    await closeSheet();
-    await leaveEditor();
-
-    expect(await getJob(context.database, job.id)).toMatchObject({ kind: "worksheet" });
-    expect((await getJobSections(context.database, job.id)).defects).toMatchObject([{ photoIds: [photo.id] }]);
   });
 });

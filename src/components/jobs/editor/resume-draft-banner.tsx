@@ -1,8 +1,8 @@
 import { isToday } from "date-fns/isToday";
-import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { navigateToJob } from "@/hooks/navigation";
 import { useDiscardDraft, useLatestDraft } from "@/hooks/use-drafts";
 import { useFormatter } from "@/hooks/use-language";
 import { Banner } from "../../ui/banner";
@@ -31,7 +31,7 @@ export function ResumeDraftBanner({ className }: { className?: string }): ReactE
           icon="time"
           title={t("draft.resume")}
           message={t("draft.summary", { jobTitle, time })}
-          onPress={() => router.navigate({ pathname: "/job/[jobId]", params: { jobId } })}
+          onPress={() => navigateToJob(jobId)}
         />
       </View>
       <IconButton

@@ -1,17 +1,19 @@
-import { createContext, use, type ComponentProps, type ReactElement } from "react";
+import { createContext, use, useRef, type ComponentRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
-import Animated, {
+import {
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
   withTiming,
   type SharedValue,
+  type AnimatedStyle,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { TaskSection } from "@/domain/job-form/job-form";
 import { getDropIndex, getRowShift, type RowDrag } from "@/domain/job-form/row-drag";
+import { useDragAutoScroll, type DragAutoScroll } from "@/hooks/use-drag-auto-scroll";
 import { useJobFormSession } from "@/hooks/use-job-form";
 import { playTapHaptic } from "../../ui/haptics";
 import { Icon } from "../../ui/icon";
@@ -29,7 +31,10 @@ interface TaskDrag extends RowDrag {
 interface TaskDragState {
   listRef: EditorListRef;
   drag: SharedValue<TaskDrag | null>;
-  offset: SharedValue<number>;
+  autoScroll: DragAutoScroll;
+  /** How far the list has scrolled since the drag began. */
+  scrolledDistance: SharedValue<number>;
+  onScrolled: (distance: number) => void;
 }
 
 const TaskDragContext = createContext<TaskDragState | null>(null);
@@ -42,43 +47,50 @@ function useTaskDragState(): TaskDragState {
   return state;
 }
 
-/** Reorders rows that are separate cells of a virtualised list, which react-native-sortables cannot do. */
-export function TaskDragProvider({
-  listRef,
-  children,
-}: {
-  listRef: EditorListRef;
+interface TaskDragProviderProps extends Pick<TaskDragState, "listRef" | "onScrolled"> {
   children: ReactElement;
-}): ReactElement {
-  const drag = useSharedValue<TaskDrag | null>(null);
-  const offset = useSharedValue(0);
-  return <TaskDragContext value={{ listRef, drag, offset }}>{children}</TaskDragContext>;
 }
 
-/** The list's cell container. It follows the finger when dragged, and moves aside for a dragged neighbour. */
-export function DraggableCell({
-  index,
-  style,
-  ...props
-}: ComponentProps<typeof Animated.View> & { index: number }): ReactElement {
-  const { drag, offset } = useTaskDragState();
+/** Holds the drag of a work item or checklist item. The rows are separate cells of the virtualised list in `children`. */
+export function TaskDragProvider({ listRef, onScrolled, children }: TaskDragProviderProps): ReactElement {
+  const viewportRef = useRef<ComponentRef<typeof View>>(null);
+  const autoScroll = useDragAutoScroll(viewportRef);
+  const drag = useSharedValue<TaskDrag | null>(null);
+  const scrolledDistance = useSharedValue(0);
+  return (
+    <TaskDragContext value={{ listRef, drag, autoScroll, scrolledDistance, onScrolled }}>
+      <View ref={viewportRef} collapsable={false} className="flex-1">
+        {children}
+      </View>
+    </TaskDragContext>
+  );
+}
+
+/** The cell at `index` follows the finger when dragged, and moves aside for a dragged neighbour. */
+export function useTaskDragStyle(index: number): AnimatedStyle<ViewStyle> {
+  const { drag, autoScroll, scrolledDistance } = useTaskDragState();
+  const { pointer } = autoScroll;
   const shift = useDerivedValue(() => {
     const activeDrag = drag.get();
-    return activeDrag
-      ? getRowShift(activeDrag, getDropIndex(activeDrag, offset.get()), index - activeDrag.firstCellIndex)
-      : 0;
+    if (!activeDrag) {
+      return 0;
+    }
+    const offset = pointer.get().translationY + scrolledDistance.get();
+    const rowIndex = index - activeDrag.firstCellIndex;
+    return rowIndex === activeDrag.fromIndex
+      ? offset
+      : getRowShift(activeDrag, getDropIndex(activeDrag, offset), rowIndex);
   });
-  const dragStyle = useAnimatedStyle(() => {
+  return useAnimatedStyle(() => {
     const activeDrag = drag.get();
     if (!activeDrag) {
       return { zIndex: 0, transform: [{ translateY: 0 }, { scale: 1 }] };
     }
     if (index === activeDrag.firstCellIndex + activeDrag.fromIndex) {
-      return { zIndex: 1, transform: [{ translateY: offset.get() }, { scale: 1.03 }] };
+      return { zIndex: 1, transform: [{ translateY: shift.get() }, { scale: 1.03 }] };
     }
     return { zIndex: 0, transform: [{ translateY: withTiming(shift.get(), SHIFT_TIMING) }, { scale: 1 }] };
   });
-  return <Animated.View style={[style, dragStyle]} {...props} />;
 }
 
 interface TaskDragHandleProps {
@@ -90,7 +102,8 @@ interface TaskDragHandleProps {
 export function TaskDragHandle({ section, rowIndex, label }: TaskDragHandleProps): ReactElement {
   const { t } = useTranslation();
   const session = useJobFormSession();
-  const { listRef, drag, offset } = useTaskDragState();
+  const { listRef, drag, autoScroll, scrolledDistance, onScrolled } = useTaskDragState();
+  const { pointer } = autoScroll;
 
   function measureDrag(): TaskDrag {
     const list = listRef.current;
@@ -101,33 +114,53 @@ export function TaskDragHandle({ section, rowIndex, label }: TaskDragHandleProps
     return { firstCellIndex, rowHeights, fromIndex: rowIndex };
   }
 
-  function startDrag(): void {
-    playTapHaptic();
-    drag.set(measureDrag());
+  function setScrolledDistance(distance: number): void {
+    scrolledDistance.set(distance);
+    onScrolled(distance);
   }
 
-  function finishDrag(dropOffset: number): void {
-    const dropIndex = getDropIndex(measureDrag(), dropOffset);
+  function startDrag(): void {
+    const list = listRef.current;
+    const taskDrag = measureDrag();
+    const heading = list?.getLayout(taskDrag.firstCellIndex - 1);
+    const addRow = list?.getLayout(taskDrag.firstCellIndex + taskDrag.rowHeights.length);
+    playTapHaptic();
+    drag.set(taskDrag);
+    if (list && heading && addRow) {
+      const initialOffset = list.getAbsoluteLastScrollOffset();
+      autoScroll.start(initialOffset, { top: heading.y, bottom: addRow.y + addRow.height }, (offset) => {
+        list.scrollToOffset({ offset, animated: false });
+        setScrolledDistance(offset - initialOffset);
+      });
+    }
+  }
+
+  /** `translationY` is null when the drag was cancelled. */
+  function finishDrag(translationY: number | null): void {
+    autoScroll.stop();
+    const dropIndex =
+      translationY === null ? rowIndex : getDropIndex(measureDrag(), translationY + scrolledDistance.get());
     if (dropIndex !== rowIndex) {
       session.moveTask(section, rowIndex, dropIndex);
     }
     drag.set(null);
+    setScrolledDistance(0);
   }
 
   const gesture = usePanGesture({
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onActivate: () => {
+    onActivate: ({ absoluteY }) => {
       "worklet";
-      offset.set(0);
+      pointer.set({ absoluteY, translationY: 0 });
       scheduleOnRN(startDrag);
     },
-    onUpdate: (event) => {
+    onUpdate: ({ absoluteY, translationY }) => {
       "worklet";
-      offset.set(event.translationY);
+      pointer.set({ absoluteY, translationY });
     },
-    onDeactivate: (event) => {
+    onDeactivate: ({ canceled, translationY }) => {
       "worklet";
-      scheduleOnRN(finishDrag, event.canceled ? 0 : event.translationY);
+      scheduleOnRN(finishDrag, canceled ? null : translationY);
     },
   });
 

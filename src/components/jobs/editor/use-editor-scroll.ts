@@ -20,6 +20,8 @@ interface EditorScroll {
   isTitleHidden: boolean;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   scrollToSection: (section: EditorSection) => void;
+  /** Centres the photo's row once the pending changes to the list are rendered. */
+  scrollToPhoto: (photoId: string) => void;
   /** Scrolls to the invalid detail or row, and opens its sheet if it has one. */
   revealError: (error: FormError) => void;
 }
@@ -30,6 +32,12 @@ function findSectionAt(list: FlashListRef<EditorItem>, items: EditorItem[], offs
     index += 1;
   }
   return items[index]?.section ?? "details";
+}
+
+function containsPhoto(item: EditorItem, photoId: string): boolean {
+  return (
+    item.type === "photoRow" && item.row.cells.some((cell) => typeof cell !== "string" && cell.photo.id === photoId)
+  );
 }
 
 export function useEditorScroll(listRef: EditorListRef, items: EditorItem[]): EditorScroll {
@@ -44,6 +52,16 @@ export function useEditorScroll(listRef: EditorListRef, items: EditorItem[]): Ed
     requestedSection.current = section;
     setCurrentSection(section);
     void listRef.current?.scrollToIndex({ index: findSectionIndex(section), animated: true });
+  }
+
+  function scrollToPhoto(photoId: string): void {
+    requestAnimationFrame(() => {
+      const list = listRef.current;
+      const item = list?.props.data?.find((candidate) => containsPhoto(candidate, photoId));
+      if (item) {
+        list?.scrollToItem({ item, viewPosition: 0.5 });
+      }
+    });
   }
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -76,5 +94,5 @@ export function useEditorScroll(listRef: EditorListRef, items: EditorItem[]): Ed
     }
   }
 
-  return { currentSection, isTitleHidden, onScroll, scrollToSection, revealError };
+  return { currentSection, isTitleHidden, onScroll, scrollToSection, scrollToPhoto, revealError };
 }

@@ -15,7 +15,7 @@ export function useRemoveRow(): (section: RowSection, rowId: string) => void {
   return (section, rowId) => showUndoToast(t(`${section}.removed`), session.removeRow(section, rowId));
 }
 
-/** Call it when the editor closes: a later Undo would change a form that nothing saves. */
-export function hideUndoToast(): void {
+/** Call it when the editor loses focus: a later Undo would change a form that nothing saves. */
+export function hideActionToast(): void {
   useToastStore.setState(({ toast }) => ({ toast: toast?.action ? null : toast }));
 }
