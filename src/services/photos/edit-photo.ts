@@ -9,21 +9,20 @@ import { deletePhotoCopies } from "./photo-copies-directory";
 /** About 40,000 freehand samples. It keeps the row well below the size that a backup accepts. */
 const MAX_MARKUP_JSON_LENGTH = 1_000_000;
 
-/** Returns the changed photo as it was before, or null when the photo is deleted or already has `value`. */
+/** Does nothing when the photo is deleted or already has `value`. */
 function setPhotoField<Field extends "note" | "markup">(
   context: ServiceContext,
   photoId: string,
   field: Field,
   value: Photo[Field],
-): Promise<Photo | null> {
+): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const photo = await getPhoto(transaction, photoId);
     if (!photo || JSON.stringify(photo[field]) === JSON.stringify(value)) {
-      return null;
+      return;
     }
     await updatePhoto(transaction, photoId, { [field]: value });
     await recordJobEvent(transaction, photo.jobId, "contentChanged");
-    return photo;
   });
 }
 
@@ -38,9 +37,10 @@ export async function setPhotoMarkup(context: ServiceContext, photoId: string, m
   if (JSON.stringify(shapes).length > MAX_MARKUP_JSON_LENGTH) {
     throw new UserError("markup:errors.tooManyMarks");
   }
-  const changedPhoto = await setPhotoField(context, photoId, "markup", shapes);
-  if (changedPhoto) {
-    // The cached copies show the previous markup. The markup is saved, so a copy that stays costs only cache space.
-    await deletePhotoCopies(context.device.files, changedPhoto.filePath).catch(() => undefined);
+  const photo = await getPhoto(context.database, photoId);
+  if (photo) {
+    // The cached copies show the previous markup. One that stays costs only cache space, so it must not stop the save.
+    await deletePhotoCopies(context.device.files, photo.filePath).catch(() => undefined);
   }
+  await setPhotoField(context, photoId, "markup", shapes);
 }

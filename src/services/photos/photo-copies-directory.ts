@@ -9,7 +9,7 @@ export function getPhotoCopiesDirectory(files: FileStore, filePath: string): str
   return `${getRootDirectory(files)}/${filePath}`;
 }
 
-/** Call it after deleting the stored file at `filePath` or changing its markup. Does nothing when that file has no copies. */
+/** Call it after deleting the stored file at `filePath` or when its markup changes. Does nothing when that file has no copies. */
 export function deletePhotoCopies(files: FileStore, filePath: string): Promise<void> {
   return files.deleteDirectory(getPhotoCopiesDirectory(files, filePath));
 }
