@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getDraftJson } from "@/db/drafts";
 import { getJob } from "@/db/jobs";
+import { showToast } from "@/store/toast-store";
 import { createTestCustomer, createTestJob } from "@tests/support/fixtures";
 import { closeSheet, leaveEditor, openJob, openWorksheet, waitForJobsList } from "@tests/support/job-editor";
 import { CHECKLIST_ITEM, createTestWorksheet, MATERIAL, WORK_ITEM } from "@tests/support/job-forms";
@@ -145,6 +146,18 @@ describe("rows", () => {
     await press("Undo");
 
     expect(await screen.findByLabelText("Work item 1")).toHaveDisplayValue("Remove old boiler");
+  });
+
+  test("opening a sheet keeps an error that offers Retry", async () => {
+    await openWorksheet();
+    await act(() =>
+      showToast({ kind: "error", message: "Not stored", action: { label: "Retry", onPress: jest.fn() } }),
+    );
+
+    await press("Add material");
+
+    await screen.findByLabelText("Quantity");
+    expect(await screen.findByText("Not stored")).toBeOnTheScreen();
   });
 
   test("a screen reader can move a work item up", async () => {

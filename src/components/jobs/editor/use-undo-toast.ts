@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { RowSection } from "@/domain/job-form/job-form";
 import { useJobFormSession } from "@/hooks/use-job-form";
-import { showToast, useToastStore } from "@/store/toast-store";
+import { hideToast, showToast, useToastStore } from "@/store/toast-store";
 
 export function useUndoToast(): (message: string, undo: () => void) => void {
   const { t } = useTranslation();
@@ -15,7 +15,13 @@ export function useRemoveRow(): (section: RowSection, rowId: string) => void {
   return (section, rowId) => showUndoToast(t(`${section}.removed`), session.removeRow(section, rowId));
 }
 
-/** Call it when the editor loses focus: a later Undo would change a form that nothing saves. */
+/**
+ * Call it when the editor loses focus: a later Undo would change a form that nothing saves.
+ * An error stays, because its Retry may hold the only copy of an edit.
+ */
 export function hideActionToast(): void {
-  useToastStore.setState(({ toast }) => ({ toast: toast?.action ? null : toast }));
+  const { toast } = useToastStore.getState();
+  if (toast?.action && toast.kind !== "error") {
+    hideToast();
+  }
 }
