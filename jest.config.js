@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ALIASES = {
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@dev/(.*)$": "<rootDir>/dev/$1",
@@ -70,6 +72,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render of a screen test transforms the whole app.
   testTimeout: 180_000,
+  // The default leaves one core idle, which halves a two-core machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: "2GB",
   projects: [nodeProject, createPlatformProject("ios"), createPlatformProject("android")],
 };

@@ -5,7 +5,11 @@ import { join } from "node:path";
 const OUTPUT_DIRECTORY = "dist";
 const PLATFORMS = ["ios", "android"];
 
-/** Exports the release bundles. Bytecode is off because Hermes has no compiler for Linux on Arm. */
+interface IndexedSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
+/** Exports the release bundles. Bytecode is off because its compiler does not run on every CI machine. */
 function exportBundles(): void {
   const platformFlags = PLATFORMS.flatMap((platform) => ["--platform", platform]);
   const flags = [...platformFlags, "--source-maps", "--no-bytecode", "--output-dir", OUTPUT_DIRECTORY];
@@ -19,7 +23,8 @@ function checkBundle(platform: string): void {
   if (!mapName) {
     throw new Error(`${directory} contains no source map`);
   }
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(join(directory, mapName), "utf8"));
+  const { sections }: IndexedSourceMap = JSON.parse(readFileSync(join(directory, mapName), "utf8"));
+  const sources = sections.flatMap((section) => section.map.sources);
   const projectSources = sources.filter((source) => !source.includes("node_modules/"));
   if (!projectSources.includes("/src/root.tsx")) {
     throw new Error(`The ${platform} source map does not list /src/root.tsx, so its paths cannot be checked`);

@@ -27,8 +27,8 @@ const UNSHIPPED_PACKAGES = [
   /^react-native-skia-apple-(macos|tvos)$/,
 ];
 
-/** In the bundle through Metro and through an optional dependency, so no `dependencies` field leads to them. */
-const IMPLICIT_PACKAGES = ["@react-native/js-polyfills", "react-native-haptic-feedback"];
+/** In the bundle through Metro, so no `dependencies` field leads to it. */
+const IMPLICIT_PACKAGES = ["@react-native/js-polyfills"];
 
 function readText(path: string): string {
   return readFileSync(join(REPOSITORY_ROOT, path), "utf8").replaceAll("\r\n", "\n").trim();

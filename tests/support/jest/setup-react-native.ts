@@ -3,7 +3,7 @@ import "@shopify/flash-list/jestSetup";
 import { configure } from "@testing-library/react-native";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
-// expo-router's testing library installs this mock, which lacks functions that Sortables calls.
+// expo-router's testing library installs this mock, which is incomplete; the real module runs under Jest.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
