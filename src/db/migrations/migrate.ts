@@ -4,10 +4,9 @@ import { JOB_TABLES } from "./version-1/jobs";
 import { PHOTO_TABLES } from "./version-1/photos";
 import { REPORT_TABLES } from "./version-1/reports";
 import { SETTINGS_TABLES } from "./version-1/settings";
-import { REPORT_DRAFT_TABLES } from "./version-2/report-drafts";
 
 /** Entry N upgrades schema version N to N + 1. A released entry never changes. */
-const MIGRATIONS = [SETTINGS_TABLES + CUSTOMER_TABLES + JOB_TABLES + PHOTO_TABLES + REPORT_TABLES, REPORT_DRAFT_TABLES];
+const MIGRATIONS = [SETTINGS_TABLES + CUSTOMER_TABLES + JOB_TABLES + PHOTO_TABLES + REPORT_TABLES];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -1,10 +1,9 @@
 import { assertIntact, type ContainerKind, type Manifest } from "./container-format";
 import type { RecordTable } from "./record-table";
 import { VERSION_1_TABLES } from "./version-1-tables";
-import { VERSION_2_TABLES } from "./version-2-tables";
 
 /** Entry N describes schema version N + 1, with parent tables first. A released entry never changes. */
-const TABLES_BY_VERSION: RecordTable[][] = [VERSION_1_TABLES, VERSION_2_TABLES];
+const TABLES_BY_VERSION: RecordTable[][] = [VERSION_1_TABLES];
 
 export function getRecordTables(kind: ContainerKind, schemaVersion: number): RecordTable[] {
   const tables = TABLES_BY_VERSION[schemaVersion - 1];

@@ -6,6 +6,7 @@ import { languageCodeSchema } from "../language";
 import { markupShapeSchema } from "../markup";
 import { REPORT_TYPES } from "../report";
 import { reportContentSchema } from "../report/report-content";
+import { reportOptionsSchema } from "../report/report-options";
 import { paperSizeSchema } from "../settings";
 import { createStoredPathSchema } from "../stored-path";
 import type { RecordTable } from "./record-table";
@@ -26,7 +27,7 @@ const storedPath = createStoredPathSchema();
 const signaturePath = createStoredPathSchema(["signatures"]);
 
 /** Validates JSON text against `schema` and keeps the text unchanged. */
-export function createJsonSchema(schema: z.ZodType): z.ZodString {
+function createJsonSchema(schema: z.ZodType): z.ZodString {
   return z.string().refine((json) => {
     try {
       return schema.safeParse(JSON.parse(json)).success;
@@ -36,7 +37,7 @@ export function createJsonSchema(schema: z.ZodType): z.ZodString {
   });
 }
 
-export function defineTable<Shape extends Record<string, z.ZodType<string | number | null>>>(
+function defineTable<Shape extends Record<string, z.ZodType<string | number | null>>>(
   name: string,
   shape: Shape,
   { pathColumns = [], isInPackage = false }: { pathColumns?: (keyof Shape & string)[]; isInPackage?: boolean } = {},
@@ -202,6 +203,7 @@ export const VERSION_1_TABLES = [
     },
     { pathColumns: ["pdfPath", "coverPath", "signaturePngPath"], isInPackage: true },
   ),
+  defineTable("report_drafts", { jobId: id, options: createJsonSchema(reportOptionsSchema) }),
   defineTable(
     "pending_reports",
     {

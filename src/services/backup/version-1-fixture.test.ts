@@ -4,6 +4,7 @@ import { getCompany } from "@/db/company";
 import { getDataCounts } from "@/db/data-counts";
 import { getJobSections } from "@/db/job-sections";
 import { listJobPhotos } from "@/db/photos";
+import { getReportDraft } from "@/db/report-drafts";
 import { getRecordTables } from "@/domain/backup/container-tables";
 import { expectConsistentStorage } from "@tests/support/faults";
 import { createTestDevice, restartContext } from "@tests/support/test-context";
@@ -70,6 +71,12 @@ test("the draft opens", async () => {
   const { context, unfinishedJobId } = await restoreFixture();
 
   expect(await loadJobForm(context, unfinishedJobId)).toMatchObject({ form: { details: { siteAddress: "Mill La" } } });
+});
+
+test("the report draft keeps its options", async () => {
+  const { context, unfinishedJobId } = await restoreFixture();
+
+  expect(await getReportDraft(context.database, unfinishedJobId)).toMatchObject({ type: "handover", docLang: "de" });
 });
 
 test("the signed report can be laid out", async () => {

@@ -22,6 +22,12 @@ CREATE TABLE reports (
 CREATE INDEX reports_by_date ON reports (finalisedAt DESC, id);
 CREATE INDEX reports_by_job ON reports (jobId);
 
+-- The report builder's options, from the user's first change until a report of that type is finalised.
+CREATE TABLE report_drafts (
+  jobId TEXT PRIMARY KEY REFERENCES jobs (id) ON DELETE CASCADE,
+  options TEXT NOT NULL
+) STRICT;
+
 -- Signed report content that is not yet finalised. A row is inserted and deleted, never updated.
 CREATE TABLE pending_reports (
   jobId TEXT PRIMARY KEY REFERENCES jobs (id) ON DELETE CASCADE,
