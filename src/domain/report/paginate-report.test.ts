@@ -216,6 +216,25 @@ test("a reservation of two lines is never split across pages", () => {
   expect(pages.map((page) => countLines(page, "Start"))).toEqual(pages.map((page) => countLines(page, "End")));
 });
 
+test("three defects with a portrait photo and a two-line note fill one page", () => {
+  const defects = [1, 2, 3].map((defectNumber) => ({
+    defectNumber,
+    severity: "low",
+    severityLabel: "Low",
+    isResolved: false,
+    stateLabel: "Open",
+    details: [],
+    location: null,
+    description: "Cracked tile",
+    photos: [createContentPhoto(defectNumber, { width: 1920, height: 2560, note: "Left edge\nTop row" })],
+  }));
+  const sections = [createTable(14), { kind: "defects", heading: "Defects", defects }];
+
+  const { pages } = paginateReport(createContent({ sections }), measureWithTable);
+
+  expect(pages[1].body.filter(({ kind }) => kind === "photo")).toHaveLength(3);
+});
+
 test("a section that continues on a further page repeats its heading", () => {
   const { pages } = paginateReport(createContent({ sections: [createTable(40)] }), measureWithTable);
 

@@ -27,7 +27,7 @@ const NOTE_LINES_KEPT_WITH_PHOTO = 3;
 /** A longer note is set below its row, at the full width. */
 const MAX_NOTE_LINES_IN_CELL = 8;
 /** The share of its height that a row gives up to fit on the current page. */
-const MAX_SHRINK_RATIO = 0.28;
+export const MAX_SHRINK_RATIO = 0.28;
 /** A taller row can always shrink to this height. */
 const MAX_SHRUNK_HEIGHT = 400;
 /** The share of a page that leaves room for a heading and for the note lines that stay with the photo. */
