@@ -18,6 +18,7 @@ export function HtmlViewer({ html, width, height }: HtmlViewerProps): ReactEleme
         originWhitelist={["*"]}
         onShouldStartLoadWithRequest={({ url }) => url === "about:blank"}
         javaScriptEnabled={false}
+        startInLoadingState
         scrollEnabled={false}
         textZoom={100}
         dataDetectorTypes={["none"]}
