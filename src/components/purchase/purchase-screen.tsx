@@ -17,6 +17,7 @@ import { Row } from "../ui/row";
 import { BottomBar, Screen, ScreenScrollView } from "../ui/screen";
 import { ScreenHeader } from "../ui/screen-header";
 import { Text } from "../ui/text";
+import { useIsWindowShort } from "../ui/use-is-window-short";
 import { PurchaseActions } from "./purchase-actions";
 import { StoreNotice } from "./store-notice";
 
@@ -35,6 +36,7 @@ function PurchaseContent({ hasSignedReport, isLocked }: PurchaseScreenProps & { 
   const { t } = useTranslation(["purchase", "common"]);
   const purchase = usePurchase(isLocked);
   const { outcome } = purchase;
+  const isWindowShort = useIsWindowShort();
   const [wasLocked, setWasLocked] = useState(isLocked);
   if (isLocked && !wasLocked) {
     setWasLocked(true);
@@ -56,15 +58,27 @@ function PurchaseContent({ hasSignedReport, isLocked }: PurchaseScreenProps & { 
     <Screen>
       <ScreenHeader backIcon="close" />
       <ScreenScrollView bottomInset={16}>
-        <View className="items-center pb-2 pt-3">
-          <AppIcon size={88} />
-          <Text role="heading" variant="title" className="mt-4 text-center">
+        <View className="items-center pb-2">
+          {!isWindowShort && (
+            <View className="pb-4 pt-3">
+              <AppIcon size={88} />
+            </View>
+          )}
+          <Text role="heading" variant="title" className="text-center">
             {t(isLocked ? "title" : "ownedTitle")}
           </Text>
           <Text tone="muted" className="mt-1.5 text-center">
             {t(isLocked ? "subtitle" : "ownedSubtitle")}
           </Text>
         </View>
+        {hasSignedReport && (
+          <Banner
+            tone="success"
+            icon="checkmark-circle"
+            title={t("reportSaved.title")}
+            message={t("reportSaved.message")}
+          />
+        )}
         <RowGroup>
           {FEATURES.map(({ name, icon, tone }) => (
             <Row
@@ -77,14 +91,6 @@ function PurchaseContent({ hasSignedReport, isLocked }: PurchaseScreenProps & { 
             />
           ))}
         </RowGroup>
-        {hasSignedReport && (
-          <Banner
-            tone="success"
-            icon="checkmark-circle"
-            title={t("reportSaved.title")}
-            message={t("reportSaved.message")}
-          />
-        )}
       </ScreenScrollView>
       <BottomBar>
         {isLocked && outcome && !isUnlockOutcome(outcome) && <StoreNotice outcome={outcome} />}

@@ -1,15 +1,13 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Hero, type HeroProps } from "./hero";
 import { Text } from "./text";
-
-/** Below this window height the icon would push the step's controls off the screen. */
-const MIN_HEIGHT_FOR_ICON = 640;
+import { useIsWindowShort } from "./use-is-window-short";
 
 /** A `Hero` above the controls of a step. A short window gets only its text, set smaller. */
 export function StepHero(props: Omit<HeroProps, "className">): ReactElement {
-  const { height } = useWindowDimensions();
-  if (height >= MIN_HEIGHT_FOR_ICON) {
+  const isWindowShort = useIsWindowShort();
+  if (!isWindowShort) {
     return <Hero {...props} className="p-2" />;
   }
   return (
