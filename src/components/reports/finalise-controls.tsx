@@ -1,12 +1,10 @@
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Progress } from "@/domain/async";
 import { Button } from "../ui/button";
+import { DelayedButton } from "../ui/delayed-button";
 import { ProgressCard } from "../ui/progress-card";
-
-/** Cancel appears where Finalise was, so it ignores the second tap of a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface FinaliseButtonProps {
   isLocked: boolean;
@@ -33,13 +31,6 @@ interface FinaliseProgressProps {
 
 export function FinaliseProgress({ progress, onCancel }: FinaliseProgressProps): ReactElement {
   const { t } = useTranslation(["reports", "common"]);
-  const [canCancel, setCanCancel] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setCanCancel(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <>
       <View className="-mx-3.5 -mb-2 -mt-3">
@@ -49,7 +40,7 @@ export function FinaliseProgress({ progress, onCancel }: FinaliseProgressProps):
           fraction={progress ? progress.completedCount / progress.totalCount : 0}
         />
       </View>
-      <Button variant="secondary" label={t("common:actions.cancel")} disabled={!canCancel} onPress={onCancel} />
+      <DelayedButton variant="secondary" label={t("common:actions.cancel")} onPress={onCancel} />
     </>
   );
 }

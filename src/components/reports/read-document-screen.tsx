@@ -10,12 +10,12 @@ import { CustomerScope } from "./customer-scope";
 import { DocumentViewer } from "./document-viewer";
 
 function DocumentReader({ content }: { content: ReportContent }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["reports", "common"]);
   return (
     <Screen>
-      <DocumentViewer title={t(`reportType.${content.type}`)} content={content} />
+      <DocumentViewer title={t("preview.document")} content={content} />
       <BottomBar>
-        <Button label={t("actions.done")} onPress={navigateBack} />
+        <Button label={t("common:actions.done")} onPress={navigateBack} />
       </BottomBar>
     </Screen>
   );

@@ -39,7 +39,7 @@ export function ReportPage({ layout, pageIndex, width, height }: ReportPageProps
           <ActivityIndicator aria-label={t("common:loading")} colorClassName="accent-muted" />
         )}
         {error && (
-          <View className="max-w-72 items-center gap-3">
+          <View className="max-w-80 items-center gap-3 px-5">
             <Icon name="alert-circle" size={40} tone="danger" />
             <Text variant="secondary" tone="muted" className="text-center">
               {getErrorMessage(error)}
