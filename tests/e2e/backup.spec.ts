@@ -1,8 +1,15 @@
-import { chooseFile, confirmRestore, enterNewPassword, submitPassword } from "@tests/support/backup-preview";
+import {
+  chooseFile,
+  confirmRestore,
+  enterNewPassword,
+  submitPassword,
+  waitForUnlockedForm,
+} from "@tests/support/backup-preview";
 import { expect, test } from "@tests/support/preview-test";
 
 test("a downloaded backup restores after a reinstall and survives a reload", async ({ preview, page }) => {
   await preview.open("/backup/create?demo");
+  await waitForUnlockedForm(preview);
   await enterNewPassword(preview);
   const file = await preview.receiveSharedFile(() => preview.press("Create backup"));
 

@@ -1,4 +1,10 @@
-import { chooseFile, confirmRestore, enterNewPassword, submitPassword } from "@tests/support/backup-preview";
+import {
+  chooseFile,
+  confirmRestore,
+  enterNewPassword,
+  submitPassword,
+  waitForUnlockedForm,
+} from "@tests/support/backup-preview";
 import { test } from "@tests/support/preview-test";
 
 /** Delays every WebCrypto call of `operation`, so that a task runs long enough for a screenshot. */
@@ -126,6 +132,7 @@ test("a handover package, and the states that block a backup", async ({ preview,
 test("a missing file, newer work and a damaged database", async ({ preview, page }) => {
   const { t } = preview;
   await preview.open("/backup/create?demo");
+  await waitForUnlockedForm(preview);
   await deleteDataEntry(page, "logos");
   await enterNewPassword(preview);
   const file = await preview.receiveSharedFile(() => preview.press(t("backup:create.backup.action")));
