@@ -88,7 +88,7 @@ export function DefectPhotos({ defect, capture }: { defect: FormRow<"defects">; 
           >
             <PhotoThumbnail photo={photo} size="small" className="size-[88px] rounded-2xl" />
             <View className="absolute bottom-1 left-1">
-              <PhotoBadge icon="brush" />
+              <PhotoBadge icon="expand" />
             </View>
           </PressableScale>
           <PressableScale

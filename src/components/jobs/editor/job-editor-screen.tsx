@@ -60,6 +60,12 @@ function JobEditor({ job, defectPhotoId }: { job: Job; defectPhotoId?: string })
   useDraftAutosave(session);
   useDefectFromPhoto(defectPhotoId, scrollToPhoto);
   useFocusEffect(useCallback(() => hideActionToast, []));
+  // A sheet of the grid can delete the photo that the toast's action would open.
+  useEffect(() => {
+    if (grid.sheet) {
+      hideActionToast();
+    }
+  }, [grid.sheet]);
 
   function openReport(): void {
     Keyboard.dismiss();
