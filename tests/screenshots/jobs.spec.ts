@@ -1,3 +1,4 @@
+import { interceptStatements } from "@tests/support/preview-database";
 import { test } from "@tests/support/preview-test";
 
 test("the empty Jobs list", async ({ preview }) => {
@@ -39,4 +40,26 @@ test("the Jobs list with a week of work", async ({ preview, page }) => {
   await preview.press(t("jobs:newJob.create"));
   await preview.press(t("common:actions.back"));
   await preview.saveScreenshot("jobs-long-title");
+});
+
+test("failed and slow reads", async ({ preview, page }) => {
+  const { t } = preview;
+  await preview.open("/?demo");
+  await preview.getControl(/Boiler swap/).waitFor();
+  await interceptStatements(page, "LIMIT ? OFFSET ?");
+  await preview.enterText(t("jobs:search"), "Boiler");
+  await preview.getControl(t("common:actions.retry")).waitFor();
+  await preview.saveScreenshot("jobs-error");
+
+  await preview.open("/");
+  await preview.getControl(/Boiler swap/).waitFor();
+  await interceptStatements(page, "FROM work_items");
+  await preview.press(/Boiler swap/);
+  await preview.getControl(t("common:actions.retry")).waitFor();
+  await preview.saveScreenshot("editor-error");
+
+  await preview.press(t("common:actions.back"));
+  await interceptStatements(page, "FROM work_items", "hang");
+  await preview.press(/Boiler swap/);
+  await preview.saveScreenshot("editor-loading");
 });

@@ -1,3 +1,4 @@
+import { interceptStatements } from "@tests/support/preview-database";
 import { test } from "@tests/support/preview-test";
 
 async function openPhoto(preview, number) {
@@ -77,16 +78,7 @@ test("a pair, a failed save and a missing file", async ({ preview, page }) => {
   await press(t("markup:nextPhoto"));
   await saveScreenshot("markup-missing-file");
 
-  // The preview's SQLite runs in a worker.
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message, ...rest) {
-      if (String(message?.data?.source).startsWith("UPDATE photos")) {
-        throw new Error("database or disk is full");
-      }
-      postMessage.call(this, message, ...rest);
-    };
-  });
+  await interceptStatements(page, "UPDATE photos");
   await press(t("markup:previousPhoto"));
   await preview.enterText(t("markup:note.label"), "Flue sealed and tested.");
   await preview.getText(t("markup:saveFailed.title")).waitFor();
