@@ -74,11 +74,12 @@ test("a new user goes from photos to a signed PDF that stays fixed", async ({ pr
 
   await test.step("Share again returns the same bytes after an edit and a restart", async () => {
     await preview.press("Done");
+    await expect(page).toHaveURL(/\/job\/[^/]+$/);
     await preview.open("/");
     await preview.press(/Boiler swap/);
     await preview.enterText("Job title", "Renamed job");
     await preview.press("Back");
-    await preview.getText("Renamed job").waitFor();
+    await preview.getControl(/^Renamed job/).waitFor();
     await preview.press("Archive", "tab");
     await preview.press(/^Boiler swap/);
     const sharedAgain = await preview.receiveSharedFile(() => preview.press("Share again"));
