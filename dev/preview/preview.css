@@ -3,7 +3,8 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 input,
-textarea {
+textarea,
+[aria-modal] :focus {
   outline: none;
 }
 textarea {

@@ -175,8 +175,5 @@ export async function readAllData(context) {
   for (const path of await listReferencedPaths(context.database, { tables, jobId: null })) {
     hashes[path] = await context.device.files.hashFile(getStoredFileUri(context, path));
   }
-  const rows = await readAllRows(context.database, tables);
-  // lastBackupAt is not comparable: a restore sets it to the time of its backup.
-  const settings = rows.settings.map((row) => ({ ...row, lastBackupAt: null }));
-  return { rows: { ...rows, settings }, hashes };
+  return { rows: await readAllRows(context.database, tables), hashes };
 }

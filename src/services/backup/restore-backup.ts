@@ -3,7 +3,6 @@ import type { HeadlessDeviceServices } from "@/device/device-services";
 import { UserError } from "@/domain/errors";
 import type { ServiceContext } from "../service-context";
 import { commitDataDirectory, deleteOtherDataDirectories, discardDataDirectory } from "../storage/data-directory";
-import { confirmBackupSaved } from "./backup-status";
 import type { OpenedContainer } from "./open-container";
 import { createCheckpoint, type ContainerTaskOptions } from "./progress";
 import { waitForQueuedPhotos } from "./queued-photos";
@@ -42,8 +41,6 @@ export async function restoreBackup(
     if (currentContext) {
       await copyEntitlement(currentContext, staging);
     }
-    // The restored settings name the backup before this one, although this one holds all the restored work.
-    await confirmBackupSaved(staging, container.manifest.createdAt);
     await commitDataDirectory(staging);
   } catch (error) {
     await discardDataDirectory(staging);
