@@ -14,6 +14,8 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 30_000 },
   workers: 2,
+  // react-native-web can report a layout after a list cell has unmounted, and FlashList then throws.
+  retries: process.env.CI ? 2 : 0,
   forbidOnly: true,
   reporter: "list",
   use: {

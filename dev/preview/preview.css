@@ -14,6 +14,11 @@ textarea {
 * {
   scrollbar-width: none;
 }
+/* A covered screen keeps its layout, and so its scroll position, as it does on a phone. */
+#root [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
 
 .preview-shell {
   display: flex;
