@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync, statSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 
 const OUTPUT_DIRECTORY = "dist";
@@ -9,11 +10,14 @@ interface IndexedSourceMap {
   sections: { map: { sources: string[] } }[];
 }
 
-/** Exports the release bundles. Bytecode is off because its compiler does not run on every CI machine. */
+/** This script's arguments go to `expo export`. Bytecode is off because its compiler does not run on every machine. */
 function exportBundles(): void {
   const platformFlags = PLATFORMS.flatMap((platform) => ["--platform", platform]);
   const flags = [...platformFlags, "--source-maps", "--no-bytecode", "--output-dir", OUTPUT_DIRECTORY];
-  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", ...flags], { stdio: "inherit" });
+  // Metro's default is a single worker on two cores.
+  const workerFlags = ["--max-workers", String(availableParallelism())];
+  const cliArguments = ["export", ...flags, ...workerFlags, ...process.argv.slice(2)];
+  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...cliArguments], { stdio: "inherit" });
 }
 
 /** A source map lists every file of its bundle. */
