@@ -22,7 +22,7 @@ export function createFakeBilling(initialScenario: BillingScenario, onOwned?: ()
   let scenario = initialScenario;
   const listeners = new Set<() => void>();
 
-  async function connect(): Promise<void> {
+  async function connectToStore(): Promise<void> {
     if (scenario === "timeout") {
       await new Promise(() => undefined);
     }
@@ -42,15 +42,15 @@ export function createFakeBilling(initialScenario: BillingScenario, onOwned?: ()
       listeners.forEach((listener) => listener());
     },
     async getEntitlement() {
-      await connect();
+      await connectToStore();
       return scenario === "owned" ? "owned" : "notOwned";
     },
     async getPrice() {
-      await connect();
+      await connectToStore();
       return "£14.99";
     },
     async purchaseBasic() {
-      await connect();
+      await connectToStore();
       switch (scenario) {
         case "cancel":
           return "cancelled";
@@ -67,7 +67,7 @@ export function createFakeBilling(initialScenario: BillingScenario, onOwned?: ()
       }
     },
     async restore() {
-      await connect();
+      await connectToStore();
       if (scenario === "alreadyOwned") {
         grantOwnership();
       }

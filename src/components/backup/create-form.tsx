@@ -68,7 +68,7 @@ export function CreateForm({ jobId, task }: CreateFormProps): ReactElement {
     });
   }
 
-  function submit(): void {
+  function submitPassword(): void {
     if (isLocked) {
       router.navigate("/purchase");
     } else if (isValid) {
@@ -121,7 +121,7 @@ export function CreateForm({ jobId, task }: CreateFormProps): ReactElement {
             isVisible={isVisible}
             readOnly={task.isRunning}
             returnKeyType="done"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitPassword}
             trailing={
               <View className="mr-1 w-11 items-center">
                 {isValid && <Icon name="checkmark-circle" tone="success" />}
@@ -137,7 +137,11 @@ export function CreateForm({ jobId, task }: CreateFormProps): ReactElement {
         />
       </ScreenScrollView>
       <TaskBar task={task} direction="write">
-        <Button icon={isLocked ? "lock-closed" : undefined} label={t(`create.${kind}.action`)} onPress={submit} />
+        <Button
+          icon={isLocked ? "lock-closed" : undefined}
+          label={t(`create.${kind}.action`)}
+          onPress={submitPassword}
+        />
       </TaskBar>
     </>
   );

@@ -36,7 +36,7 @@ export function PasswordStep({ file, onOpened, onChooseAnother }: PasswordStepPr
     setError(null);
   }
 
-  function submit(): void {
+  function submitPassword(): void {
     setError(null);
     opening.mutate();
   }
@@ -61,7 +61,7 @@ export function PasswordStep({ file, onOpened, onChooseAnother }: PasswordStepPr
             isVisible={isVisible}
             onVisibilityChange={setIsVisible}
             returnKeyType="go"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitPassword}
           />
         </Card>
         <Button
@@ -72,7 +72,12 @@ export function PasswordStep({ file, onOpened, onChooseAnother }: PasswordStepPr
         />
       </ScreenScrollView>
       <BottomBar>
-        <Button label={t("open.action")} disabled={password === ""} isLoading={opening.isPending} onPress={submit} />
+        <Button
+          label={t("open.action")}
+          disabled={password === ""}
+          isLoading={opening.isPending}
+          onPress={submitPassword}
+        />
       </BottomBar>
     </>
   );

@@ -25,7 +25,7 @@ function PairView({ pair }: { pair: PhotoPair }): ReactElement {
   const swapping = useAppMutation({ mutationFn: () => swapPair(context, pair.pairId) });
   const unpairing = useUnpairPhotos();
 
-  function unpair(): void {
+  function unpairAndLeave(): void {
     // Leaves first: a screen without focus keeps its data, so it does not show "not found" while it slides away.
     navigateBack();
     unpairing.mutate(pair);
@@ -50,7 +50,13 @@ function PairView({ pair }: { pair: PhotoPair }): ReactElement {
             hasChevron={false}
             onPress={() => swapping.mutate()}
           />
-          <Row icon="unlink" iconTone="primary" title={t("actions.unpair")} hasChevron={false} onPress={unpair} />
+          <Row
+            icon="unlink"
+            iconTone="primary"
+            title={t("actions.unpair")}
+            hasChevron={false}
+            onPress={unpairAndLeave}
+          />
         </RowGroup>
       </ScreenScrollView>
     </Screen>
