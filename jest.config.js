@@ -70,8 +70,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  // The first render of a screen test transforms the whole app.
-  testTimeout: 180_000,
+  // With a cold cache, the first render of a screen test transforms the whole app.
+  testTimeout: 400_000,
   // The default leaves one core idle, which halves a two-core machine.
   maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: "2GB",

@@ -11,7 +11,8 @@ jest.mock("@shopify/react-native-skia", () =>
   require("@shopify/react-native-skia/lib/commonjs/mock").Mock(globalThis.CanvasKit),
 );
 
-configure({ asyncUtilTimeout: 20_000 });
+// With a cold cache, opening a route transforms its modules while a query is waiting.
+configure({ asyncUtilTimeout: 90_000 });
 
 // The stand-ins do real I/O on real timers, so state updates arrive outside act().
 beforeEach(() => {
