@@ -104,5 +104,6 @@ export const browserFileStore: FileStore = {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },
-  resolveImageUri: async (uri) => URL.createObjectURL(await readBlob(uri)),
+  // A copy in memory, like the phone's image cache: a URL of the file itself breaks when a cached copy is deleted.
+  resolveImageUri: async (uri) => URL.createObjectURL(new Blob([await (await readBlob(uri)).arrayBuffer()])),
 };
