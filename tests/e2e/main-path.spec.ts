@@ -45,6 +45,7 @@ test("a new user goes from photos to a signed PDF that stays fixed", async ({ pr
   await preview.press("Save");
   await createQuickJob(preview);
   await takePhoto(preview, "wall-crack");
+  await preview.getControl(/^Photo 1/).waitFor();
   await preview.chooseFiles(
     () => preview.press("Import photos"),
     join(__dirname, "../../dev/demo/photos/radiator.jpg"),
