@@ -147,20 +147,26 @@ export function TaskDragHandle({ section, rowIndex, label }: TaskDragHandleProps
     setScrolledDistance(0);
   }
 
+  // The event's own translation omits the movement before activation, which in a fast drag exceeds a row.
+  const touchOriginY = useSharedValue(0);
   const gesture = usePanGesture({
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onBegin: ({ absoluteY }) => {
+      "worklet";
+      touchOriginY.set(absoluteY);
+    },
     onActivate: ({ absoluteY }) => {
       "worklet";
-      pointer.set({ absoluteY, translationY: 0 });
+      pointer.set({ absoluteY, translationY: absoluteY - touchOriginY.get() });
       scheduleOnRN(startDrag);
     },
-    onUpdate: ({ absoluteY, translationY }) => {
+    onUpdate: ({ absoluteY }) => {
       "worklet";
-      pointer.set({ absoluteY, translationY });
+      pointer.set({ absoluteY, translationY: absoluteY - touchOriginY.get() });
     },
-    onDeactivate: ({ canceled, translationY }) => {
+    onDeactivate: ({ canceled, absoluteY }) => {
       "worklet";
-      scheduleOnRN(finishDrag, canceled ? null : translationY);
+      scheduleOnRN(finishDrag, canceled ? null : absoluteY - touchOriginY.get());
     },
   });
 
